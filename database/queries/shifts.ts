@@ -1,0 +1,62 @@
+import { between, eq, inArray } from 'drizzle-orm';
+
+import { listWorkplaces } from '~/database/queries/workplaces';
+import { shifts } from '~/database/schema';
+import type { AppDatabase } from '~/database/types';
+import { upsertRows } from '~/database/upsertRows';
+import type { LocalDate } from '~/domain/dates';
+import { priceShift } from '~/domain/shifts/pricing';
+import type { Shift, ShiftData } from '~/domain/shifts/shift';
+
+export function findShift(database: AppDatabase, id: string): Shift | undefined {
+  return database.select().from(shifts).where(eq(shifts.id, id)).get();
+}
+
+export function getShift(database: AppDatabase, id: string): Shift {
+  const shift = findShift(database, id);
+  if (!shift) throw new Error(`no shift has id ${id}`);
+  return shift;
+}
+
+/** Returns the shifts that start from `fromDate` through `toDate`, earliest first. */
+export function listShifts(database: AppDatabase, fromDate: LocalDate, toDate: LocalDate): Shift[] {
+  return database
+    .select()
+    .from(shifts)
+    .where(between(shifts.startDate, fromDate, toDate))
+    .orderBy(shifts.startDate, shifts.start)
+    .all();
+}
+
+export function listOpenShifts(database: AppDatabase): Shift[] {
+  return database
+    .select()
+    .from(shifts)
+    .where(eq(shifts.status, 'open'))
+    .orderBy(shifts.start)
+    .all();
+}
+
+/** The only way to insert or update shifts: it recalculates their derived fields. */
+export function saveShifts(database: AppDatabase, shiftsData: readonly ShiftData[]): Shift[] {
+  const workplaceById = new Map(listWorkplaces(database).map((row) => [row.id, row]));
+  const rows = shiftsData.map((shift) => {
+    const workplace = workplaceById.get(shift.workplaceId);
+    if (!workplace) throw new Error(`no workplace has id ${shift.workplaceId}`);
+    const { startDate, countedMinutes, amountCents } = priceShift(shift, workplace);
+    return { ...shift, startDate, countedMinutes, amountCents };
+  });
+  upsertRows(database, shifts, rows);
+  return rows;
+}
+
+/** Recalculates the derived fields after a change to the workplace's terms or time zone. */
+export function repriceShifts(database: AppDatabase, workplaceId: string): void {
+  const rows = database.select().from(shifts).where(eq(shifts.workplaceId, workplaceId)).all();
+  saveShifts(database, rows);
+}
+
+/** Also deletes the shifts' procedures and unlinks their payments. */
+export function deleteShifts(database: AppDatabase, ids: readonly string[]): void {
+  database.delete(shifts).where(inArray(shifts.id, ids)).run();
+}

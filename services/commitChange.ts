@@ -1,0 +1,20 @@
+import type { AccountStore } from '~/services/accountStore';
+import { createDatabaseContext, type DatabaseContext } from '~/services/databaseContext';
+import { syncDevice } from '~/services/syncDevice';
+
+export interface CommittedChange<Result> {
+  result: Result;
+  /** Resolves when the widget, notifications and geofences reflect the change. Never rejects. */
+  deviceSynced: Promise<void>;
+}
+
+/** The one write path: runs the synchronous `applyChange` in a transaction and publishes it. */
+export function commitChange<Result>(
+  store: AccountStore,
+  applyChange: (context: DatabaseContext) => Result
+): CommittedChange<Result> {
+  const context = createDatabaseContext(store.database, store.adapters);
+  const result = store.database.transaction(() => applyChange(context), { behavior: 'immediate' });
+  store.changeListeners.forEach((listener) => listener());
+  return { result, deviceSynced: syncDevice(store) };
+}
