@@ -1,0 +1,44 @@
+import type { LocalDate } from '~/domain/dates';
+
+export const MAX_PROCEDURE_NAME_LENGTH = 120;
+export const MAX_PROCEDURE_QUANTITY = 999;
+
+/** Stored as these keys; `procedures.categories.<key>` holds each label. */
+export const PROCEDURE_CATEGORIES = [
+  'airway',
+  'vascularAccess',
+  'resuscitation',
+  'puncture',
+  'woundCare',
+  'catheter',
+  'orthopedics',
+  'anesthesia',
+  'surgery',
+  'obstetrics',
+  'diagnostic',
+  'other',
+] as const;
+export type ProcedureCategory = (typeof PROCEDURE_CATEGORIES)[number];
+
+/** The fields of a procedure that the user enters. */
+export interface ProcedureInput {
+  name: string;
+  category: string;
+  quantity: number;
+  notes: string;
+  date: LocalDate;
+}
+
+export function isProcedureCategory(category: string): category is ProcedureCategory {
+  return PROCEDURE_CATEGORIES.some((key) => key === category);
+}
+
+/** Returns the comparison key of `name`: lower case, without accents or repeated whitespace. */
+export function normalizeProcedureName(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
