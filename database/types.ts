@@ -1,4 +1,4 @@
 import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
 
-/** Synchronous, on one connection: statements inside `transaction` all join it. */
+/** Synchronous, on one connection: every statement inside `runTransaction` joins it. */
 export type AppDatabase = ExpoSQLiteDatabase;

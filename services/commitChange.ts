@@ -1,3 +1,4 @@
+import { runTransaction } from '~/database/runTransaction';
 import type { AccountStore } from '~/services/accountStore';
 import { createDatabaseContext, type DatabaseContext } from '~/services/databaseContext';
 import { syncDevice } from '~/services/syncDevice';
@@ -14,7 +15,7 @@ export function commitChange<Result>(
   applyChange: (context: DatabaseContext) => Result
 ): CommittedChange<Result> {
   const context = createDatabaseContext(store.database, store.adapters);
-  const result = store.database.transaction(() => applyChange(context), { behavior: 'immediate' });
+  const result = runTransaction(store.database, () => applyChange(context));
   store.changeListeners.forEach((listener) => listener());
   return { result, deviceSynced: syncDevice(store) };
 }
