@@ -1,0 +1,30 @@
+import { Text } from '~/components/ui/Text';
+import type { ColorToken } from '~/constants/colors';
+import type { Cents } from '~/domain/money';
+import { useFormatter } from '~/hooks/useFormatter';
+
+/** From R$ 1,000,000, display size no longer fits a card on a 320-point screen. */
+const LONG_AMOUNT_CENTS = 100_000_000;
+
+interface AmountProps {
+  cents: Cents;
+  variant?: 'display' | 'title';
+  color?: ColorToken;
+}
+
+/** The key amount of a card, with smaller centavos. */
+export function Amount({ cents, variant = 'display', color = 'text' }: AmountProps) {
+  const { integer, fraction } = useFormatter().splitAmount(cents);
+  const fittedVariant = Math.abs(cents) >= LONG_AMOUNT_CENTS ? 'title' : variant;
+  return (
+    <Text variant={fittedVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+      {integer}
+      <Text
+        variant={fittedVariant}
+        color={color === 'text' ? 'textMuted' : color}
+        style={{ fontSize: fittedVariant === 'display' ? 20 : 16 }}>
+        {fraction}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,84 @@
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from '~/components/ui/Icon';
+import type { ChoiceProps, OptionValue } from '~/components/ui/option';
+import { Text } from '~/components/ui/Text';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  accessibilityLabel?: string;
+}
+
+/** The 44-point target includes the vertical gap between rows, so parents add only `gap-x-2`. */
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  role = 'button',
+  accessibilityLabel = label,
+}: ChipProps) {
+  const color = isSelected ? 'primaryText' : 'text';
+  return (
+    <Pressable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      className="min-w-[44px] max-w-full py-[3px] active:opacity-60">
+      <View
+        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" weight="medium" color={color} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
+  /** One row that scrolls to the screen's edges, in place of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable,
+}: ChipGroupProps<Value>) {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-x-2 ${isScrollable ? 'px-5' : 'flex-wrap'}`}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+
+  if (!isScrollable) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 shrink-0 grow-0">
+      {chips}
+    </ScrollView>
+  );
+}

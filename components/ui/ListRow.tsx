@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from '~/components/ui/Icon';
+import { Text } from '~/components/ui/Text';
+
+const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 py-3';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces `icon`, for a tile. */
+  leading?: ReactNode;
+  /** Muted text at the end, such as a setting's value. */
+  value?: string;
+  /** Emphasized text at the end. */
+  amount?: string;
+  trailing?: ReactNode;
+  isBold?: boolean;
+  isDestructive?: boolean;
+  onPress?(): void;
+  /** Defaults to true for a row with `onPress` that is not destructive. */
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  amount,
+  trailing,
+  isBold,
+  isDestructive,
+  onPress,
+  hasChevron = Boolean(onPress) && !isDestructive,
+  accessibilityLabel,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primaryText'} />)}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="grow basis-[96px]">
+          <Text
+            weight={isBold ? 'bold' : leading ? 'medium' : 'regular'}
+            color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="label" color="textMuted" className="shrink">
+            {value}
+          </Text>
+        ) : null}
+        {amount ? <Text weight={isBold ? 'bold' : 'semibold'}>{amount}</Text> : null}
+      </View>
+      {trailing}
+      {hasChevron && (
+        <View className="-mx-1.5">
+          <Icon name="chevron-right" color="textMuted" />
+        </View>
+      )}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS} active:opacity-60`}>
+      {content}
+    </Pressable>
+  );
+}
