@@ -5,9 +5,22 @@ CREATE TABLE `accounts` (
 	`plan_expires_at` integer,
 	`pro_until` integer,
 	`invite_code` text,
+	`invite_url` text,
 	`credited_referral_count` integer NOT NULL,
+	`can_claim_referral` integer NOT NULL,
 	`created_at` integer NOT NULL,
 	CONSTRAINT "plan_is_valid" CHECK("accounts"."plan" in ('free', 'pro', 'max'))
+);
+--> statement-breakpoint
+CREATE TABLE `purchases` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`expires_at` integer,
+	`receipt` text NOT NULL,
+	`status` text NOT NULL,
+	CONSTRAINT "id_is_valid" CHECK("purchases"."id" between 1 and 1),
+	CONSTRAINT "product_id_is_valid" CHECK("purchases"."product_id" in ('pro_monthly', 'pro_yearly', 'max_lifetime')),
+	CONSTRAINT "status_is_valid" CHECK("purchases"."status" in ('pending', 'recorded', 'rejected', 'revoked'))
 );
 --> statement-breakpoint
 CREATE TABLE `presence_states` (
