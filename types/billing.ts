@@ -1,6 +1,7 @@
+import type { ProductId } from '~/domain/account/entitlement';
 import type { Instant } from '~/domain/dates';
 
-export type ProductId = 'pro_monthly' | 'pro_yearly' | 'max_lifetime';
+export type { ProductId };
 
 export interface Product {
   id: ProductId;

@@ -19,7 +19,7 @@ export type DeviceStoreKey =
   | 'activeAccountId'
   | 'installationId'
   | 'language'
-  | 'pendingDeletionAccountId'
+  | 'pendingDeletions'
   | 'pendingInviteCode'
   | 'theme';
 

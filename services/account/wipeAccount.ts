@@ -1,0 +1,25 @@
+import { listAcceptedDeletionAccountIds, setDeletionStage } from '~/services/account/deletionState';
+import { runCleanupSteps, signOut } from '~/services/account/session';
+import { closeAccountStore } from '~/services/accountStore';
+import type { PlatformAdapters } from '~/types/platform';
+
+/** Removes a deleted account from this phone. After a failure, the next launch repeats it. */
+export async function wipeAccount(adapters: PlatformAdapters, accountId: string): Promise<void> {
+  const { deviceStore } = adapters;
+  setDeletionStage(deviceStore, accountId, 'accepted');
+  const isOtherAccountActive = (deviceStore.get('activeAccountId') ?? accountId) !== accountId;
+  const isSignedOut = isOtherAccountActive || (await signOut(adapters, 'deleted'));
+  const areFilesDeleted = await runCleanupSteps(adapters, [
+    () => closeAccountStore(adapters, accountId),
+    () => adapters.deleteDatabase(accountId),
+    () => adapters.files.deleteExports(),
+  ]);
+  if (isSignedOut && areFilesDeleted) setDeletionStage(deviceStore, accountId, null);
+}
+
+/** Runs at launch, before the session is read. Needs no network. */
+export async function finishInterruptedWipes(adapters: PlatformAdapters): Promise<void> {
+  for (const accountId of listAcceptedDeletionAccountIds(adapters.deviceStore)) {
+    await wipeAccount(adapters, accountId);
+  }
+}
