@@ -1,5 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';

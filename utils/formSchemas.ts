@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_NOTES_LENGTH } from '~/domain/limits';
 import { MAX_AMOUNT_CENTS, parseAmount, type Cents } from '~/domain/money';
 import type { TranslationKey } from '~/locales/i18n';
 
-const MAX_NOTES_LENGTH = 2000;
 const PERCENT_PATTERN = /^(\d{1,3}(?:[.,]\d{1,2})?)\s*%?$/;
 
 /** Type-checks a schema's error message, which fields translate. */
