@@ -1,6 +1,7 @@
-import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
+import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 
 import { usePlatform } from '~/contexts/PlatformContext';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
 import { readSession } from '~/services/account/session';
 import { type Session, subscribeToSession } from '~/services/account/sessionState';
 import { finishInterruptedWipes } from '~/services/account/wipeAccount';
@@ -24,7 +25,5 @@ export function SessionProvider({ children }: PropsWithChildren) {
 }
 
 export function useSession(): Session {
-  const session = use(SessionContext);
-  if (!session) throw new Error('useSession requires a SessionProvider');
-  return session;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }

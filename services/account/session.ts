@@ -14,7 +14,7 @@ export async function readSession({ deviceStore, tokenStore }: PlatformAdapters)
     (token) => token !== null,
     () => true
   );
-  return hasToken ? { accountId } : { accountId: null, reason: 'expired' };
+  return hasToken ? { accountId } : { accountId: null, signOutReason: 'expired' };
 }
 
 export async function startSession(
@@ -36,12 +36,12 @@ export async function startSession(
     // The signed-in layout opens the database again and offers a retry.
     crashReporter.reportError(error);
   }
-  publishSession(adapters, { accountId: account.id });
+  publishSession(adapters, { accountId: account.id, isNew: true });
 }
 
 /** Shows Sign-in. The account stays active, so detection and the widget go on. */
 export async function expireSession(adapters: PlatformAdapters): Promise<void> {
-  publishSession(adapters, { accountId: null, reason: 'expired' });
+  publishSession(adapters, { accountId: null, signOutReason: 'expired' });
   await adapters.tokenStore.clear();
 }
 
@@ -68,7 +68,7 @@ export async function runCleanupSteps(
  */
 export function signOut(adapters: PlatformAdapters, reason: SignOutReason): Promise<boolean> {
   adapters.deviceStore.remove('activeAccountId');
-  publishSession(adapters, { accountId: null, reason });
+  publishSession(adapters, { accountId: null, signOutReason: reason });
   return runCleanupSteps(adapters, [
     () => adapters.tokenStore.clear(),
     () => clearDevice(adapters),

@@ -2,7 +2,13 @@ import type { PlatformAdapters, Unsubscribe } from '~/types/platform';
 
 export type SignOutReason = 'requested' | 'expired' | 'deleted' | 'deletedElsewhere';
 
-export type Session = { accountId: string } | { accountId: null; reason?: SignOutReason };
+export interface Session {
+  /** Null while signed out. */
+  accountId: string | null;
+  /** True when the user signed in since the app launched. */
+  isNew?: boolean;
+  signOutReason?: SignOutReason;
+}
 
 type SessionListener = (session: Session) => void;
 
