@@ -71,6 +71,7 @@ CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`workplace_id` text NOT NULL,
 	`shift_id` text,
+	`predates_link` integer DEFAULT false NOT NULL,
 	`month` text NOT NULL,
 	`amount_cents` integer NOT NULL,
 	`withheld_cents` integer NOT NULL,

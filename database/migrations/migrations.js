@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // Schema c26c4748
+  // Schema d1f0a66e
