@@ -24,6 +24,8 @@ export const payments = sqliteTable(
     shiftId: text('shift_id')
       .unique()
       .references(() => shifts.id, { onDelete: 'set null' }),
+    /** True when the payment was recorded before its shift was marked paid. Unmarking keeps it. */
+    predatesLink: booleanColumn('predates_link').default(false),
     month: text('month').notNull(),
     amountCents: centsColumn('amount_cents').notNull(),
     withheldCents: centsColumn('withheld_cents').notNull(),
