@@ -23,6 +23,13 @@ CREATE TABLE `purchases` (
 	CONSTRAINT "status_is_valid" CHECK("purchases"."status" in ('pending', 'recorded', 'rejected', 'revoked'))
 );
 --> statement-breakpoint
+CREATE TABLE `restore_undo_copies` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`restored_at` integer NOT NULL,
+	`json` text NOT NULL,
+	CONSTRAINT "id_is_valid" CHECK("restore_undo_copies"."id" between 1 and 1)
+);
+--> statement-breakpoint
 CREATE TABLE `presence_states` (
 	`workplace_id` text PRIMARY KEY NOT NULL,
 	`is_inside` integer NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // Schema d1f0a66e
+  // Schema 07238b83
