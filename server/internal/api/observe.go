@@ -1,0 +1,46 @@
+package api
+
+import (
+	"crypto/rand"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"runtime/debug"
+	"time"
+
+	"rendeu/server/internal/logging"
+)
+
+// observeRequests gives each request an ID, turns a panic into a 500 and writes the access log.
+// The log has the route's pattern rather than the path, which can hold an invite code.
+func (s *Server) observeRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		startedAt := time.Now()
+		requestID := rand.Text()
+		writer.Header().Set("X-Request-Id", requestID)
+		ctx := logging.WithRequestID(request.Context(), requestID)
+		request = request.WithContext(ctx)
+		recorder := &statusRecorder{ResponseWriter: writer, status: http.StatusOK}
+
+		defer func() {
+			if value := recover(); value != nil {
+				s.writeError(recorder, request, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+			}
+			s.Logger.LogAttrs(ctx, slog.LevelInfo, "request",
+				slog.String("route", request.Pattern),
+				slog.Int("status", recorder.status),
+				slog.Int64("duration_us", time.Since(startedAt).Microseconds()))
+		}()
+		next.ServeHTTP(recorder, request)
+	})
+}
+
+type statusRecorder struct {
+	http.ResponseWriter
+	status int
+}
+
+func (r *statusRecorder) WriteHeader(status int) {
+	r.status = status
+	r.ResponseWriter.WriteHeader(status)
+}
