@@ -21,14 +21,7 @@ export function createFakeIdentityProviders(network: Network) {
     email: 'dev@example.com',
   });
 
-  async function requestToken(provider: IdentityProvider, nonce?: string) {
-    const { outcome, email } = store.getState();
-    if (outcome === 'cancelled') {
-      return null;
-    }
-    if (outcome === 'failed') {
-      throw new Error(`Simulated ${provider} sign-in failure`);
-    }
+  async function issueToken(provider: IdentityProvider, email: string, nonce?: string) {
     const response = await network.fetch(
       new Request(`${network.apiUrl}/dev/identity-token`, {
         method: 'POST',
@@ -40,6 +33,17 @@ export function createFakeIdentityProviders(network: Network) {
       throw new Error(`POST /dev/identity-token returned status ${response.status}`);
     }
     return (await response.json()) as { identityToken: string; authorizationCode: string };
+  }
+
+  async function requestToken(provider: IdentityProvider, nonce?: string) {
+    const { outcome, email } = store.getState();
+    if (outcome === 'cancelled') {
+      return null;
+    }
+    if (outcome === 'failed') {
+      throw new Error(`Simulated ${provider} sign-in failure`);
+    }
+    return issueToken(provider, email, nonce);
   }
 
   const identityProviders: IdentityProviders = {
@@ -56,5 +60,5 @@ export function createFakeIdentityProviders(network: Network) {
     signOut: async () => {},
   };
 
-  return { ...store, ...identityProviders };
+  return { ...store, ...identityProviders, issueToken };
 }

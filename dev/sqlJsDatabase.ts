@@ -2,7 +2,6 @@ import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Database, SqlJsStatic, SqlValue, Statement } from 'sql.js';
 
-import * as schema from '~/database/schema';
 import type { DatabaseConnection } from '~/types/platform';
 
 export interface SqlJsConnection extends DatabaseConnection {
@@ -64,7 +63,7 @@ export function createSqlJsConnection(
   sqlite.run(ENABLE_FOREIGN_KEYS);
 
   return {
-    database: drizzle(createClient(sqlite, onStatement) as unknown as SQLiteDatabase, { schema }),
+    database: drizzle(createClient(sqlite, onStatement) as unknown as SQLiteDatabase),
     close: () => sqlite.close(),
     exportBytes() {
       const fileBytes = sqlite.export();

@@ -1,0 +1,44 @@
+import '@expo/metro-runtime';
+import './browser/preview.css';
+
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+
+import { AppRoot } from '~/components/AppRoot';
+import { createBrowserAdapters } from '~/dev/browser/browserAdapters';
+import { loadRoboto } from '~/dev/browser/loadRoboto';
+import { mountPhoneFrame, needsPhoneFrame } from '~/dev/browser/phoneFrame';
+import { applyPendingScenario } from '~/dev/browser/scenario';
+import { FakeDateTimePicker } from '~/dev/FakeDateTimePicker';
+import { FakeDocumentPreview } from '~/dev/FakeDocumentPreview';
+import { FakeMapPicker } from '~/dev/FakeMapPicker';
+import { FakeProviderButton } from '~/dev/FakeProviderButton';
+import { mountSimulatorPanel } from '~/dev/panel/SimulatorPanel';
+//PENDING import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
+import type { PlatformComponents } from '~/types/platformComponents';
+
+const components: PlatformComponents = {
+  DateTimePicker: FakeDateTimePicker,
+  DocumentPreview: FakeDocumentPreview,
+  MapPicker: FakeMapPicker,
+  ProviderButton: FakeProviderButton,
+};
+
+async function startPreview() {
+  const adapters = await createBrowserAdapters();
+  //PENDING   adapters.geofencing.setEventHandler((event) => handleGeofenceEvent(adapters, event));
+  mountSimulatorPanel(adapters);
+  await applyPendingScenario(adapters);
+
+  const platform = { adapters, components };
+  registerRootComponent(() => <AppRoot platform={platform} />);
+  // The handle through which Playwright controls the preview.
+  Object.assign(window, { simulator: { ...adapters, router } });
+}
+
+loadRoboto();
+if (needsPhoneFrame()) {
+  mountPhoneFrame();
+} else {
+  startPreview();
+}

@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+
+/** The build settings that app.config.ts reads from the environment. */
+export interface AppConfig {
+  apiUrl?: string;
+  googleIosClientId?: string;
+  googleWebClientId?: string;
+  hasGoogleMapsKey?: boolean;
+  sentryDsn?: string;
+}
+
+export function getAppConfig(): AppConfig {
+  return Constants.expoConfig?.extra ?? {};
+}
