@@ -21,6 +21,7 @@ export type DeviceStoreKey =
   | 'language'
   | 'pendingDeletions'
   | 'pendingInviteCode'
+  | 'registeredGeofences'
   | 'theme';
 
 /** Synchronous storage for values that belong to the device and not to an account. */

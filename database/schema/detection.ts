@@ -8,5 +8,9 @@ export const presenceStates = sqliteTable('presence_states', {
     .primaryKey()
     .references(() => workplaces.id, { onDelete: 'cascade' }),
   isInside: booleanColumn('is_inside'),
-  changedAt: integer('changed_at').notNull(),
+  exitedAt: integer('exited_at'),
+  wasShiftOpenAtExit: booleanColumn('was_shift_open_at_exit'),
+  discardedVisitStart: integer('discarded_visit_start_at'),
+  lastShiftId: text('last_shift_id'),
+  lastShiftChangedAt: integer('last_shift_changed_at'),
 });

@@ -48,6 +48,7 @@ export const shifts = sqliteTable(
     transferredTo: text('transferred_to'),
     reviewReason: text('review_reason', { enum: REVIEW_REASONS }),
     needsConfirmation: booleanColumn('needs_confirmation'),
+    reviewedAt: integer('reviewed_at'),
     startDate: text('start_date').notNull(),
     countedMinutes: integer('counted_minutes').notNull(),
     amountCents: centsColumn('amount_cents').notNull(),

@@ -34,6 +34,8 @@ export interface ShiftData {
   reviewReason: ReviewReason | null;
   /** While true, the shift is left out of all totals. */
   needsConfirmation: boolean;
+  /** When the user last answered a review of this shift. An answered review does not return. */
+  reviewedAt: Instant | null;
 }
 
 /** Derived from `ShiftData` and the workplace on every write, so that totals are plain SQL sums. */
@@ -67,6 +69,7 @@ export function createShiftData(fields: RequiredShiftFields & Partial<ShiftData>
     transferredTo: null,
     reviewReason: null,
     needsConfirmation: false,
+    reviewedAt: null,
     ...fields,
   };
 }

@@ -1,0 +1,20 @@
+import type { Workplace } from '~/domain/workplaces/workplace';
+import type { Coordinate, LocationAccess } from '~/types/geofencing';
+
+export type LocationProblem = 'serviceOff' | 'permission' | 'approximate';
+export type DetectionStatus = 'active' | 'unused' | LocationProblem;
+
+export function isMonitored<Row extends Workplace>(workplace: Row): workplace is Row & Coordinate {
+  return workplace.detectionEnabled && !workplace.archived && workplace.lat !== null;
+}
+
+/** Of several problems, returns the one that must be fixed first. */
+export function getDetectionStatus(
+  access: LocationAccess,
+  monitoredCount: number
+): DetectionStatus {
+  if (monitoredCount === 0) return 'unused';
+  if (!access.isServiceEnabled) return 'serviceOff';
+  if (access.permission !== 'always') return 'permission';
+  return access.isPrecise ? 'active' : 'approximate';
+}

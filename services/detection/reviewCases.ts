@@ -1,0 +1,40 @@
+import { listNearbyShifts, listReviewCandidates } from '~/database/queries/detectionShifts';
+import { listWorkplaces } from '~/database/queries/workplaces';
+import { describeReviewCase, getReviewKind, type ReviewCase } from '~/domain/detection/reviewCases';
+import type { DatabaseContext } from '~/services/databaseContext';
+
+type PendingReview = Pick<ReviewCase, 'kind' | 'shift' | 'workplace'>;
+
+function listPendingReviews({ database, now }: DatabaseContext): PendingReview[] {
+  const workplaces = listWorkplaces(database);
+  const candidates = listReviewCandidates(database, now);
+  const openShifts = candidates.filter((shift) => shift.status === 'open');
+
+  return candidates.flatMap((shift) => {
+    const workplace = workplaces.find(({ id }) => id === shift.workplaceId);
+    const kind = getReviewKind(shift, openShifts, now);
+    // An archived workplace is read-only, so its plan cannot become worked shifts.
+    const isArchivedPlan = kind === 'missedPlannedShift' && workplace?.archived;
+    return workplace && kind && !isArchivedPlan ? [{ kind, shift, workplace }] : [];
+  });
+}
+
+export function countReviewCases(context: DatabaseContext): number {
+  return listPendingReviews(context).length;
+}
+
+function describePendingReview({ database, now }: DatabaseContext, review: PendingReview) {
+  const nearbyShifts = listNearbyShifts(database, review.shift.start, review.shift.end ?? now);
+  return describeReviewCase({ ...review, nearbyShifts, now });
+}
+
+/** Returns one case per shift that awaits an answer, earliest first. */
+export function listReviewCases(context: DatabaseContext): ReviewCase[] {
+  return listPendingReviews(context).map((review) => describePendingReview(context, review));
+}
+
+export function getReviewCase(context: DatabaseContext, shiftId: string): ReviewCase {
+  const review = listPendingReviews(context).find(({ shift }) => shift.id === shiftId);
+  if (!review) throw new Error(`shift ${shiftId} awaits no review`);
+  return describePendingReview(context, review);
+}
