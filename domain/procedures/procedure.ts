@@ -1,5 +1,3 @@
-import type { LocalDate } from '~/domain/dates';
-
 export const MAX_PROCEDURE_NAME_LENGTH = 120;
 export const MAX_PROCEDURE_QUANTITY = 999;
 
@@ -26,7 +24,6 @@ export interface ProcedureInput {
   category: string;
   quantity: number;
   notes: string;
-  date: LocalDate;
 }
 
 export function isProcedureCategory(category: string): category is ProcedureCategory {
@@ -41,4 +38,18 @@ export function normalizeProcedureName(name: string): string {
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Returns the entry whose quantity `input` adds to: the same procedure with the same notes. */
+export function findMatchingProcedure<Entry extends ProcedureInput>(
+  entries: readonly Entry[],
+  input: ProcedureInput
+): Entry | undefined {
+  return entries.find(
+    (entry) =>
+      normalizeProcedureName(entry.name) === normalizeProcedureName(input.name) &&
+      entry.category === input.category &&
+      entry.notes === input.notes &&
+      entry.quantity + input.quantity <= MAX_PROCEDURE_QUANTITY
+  );
 }
