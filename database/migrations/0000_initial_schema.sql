@@ -33,7 +33,11 @@ CREATE TABLE `restore_undo_copies` (
 CREATE TABLE `presence_states` (
 	`workplace_id` text PRIMARY KEY NOT NULL,
 	`is_inside` integer NOT NULL,
-	`changed_at` integer NOT NULL,
+	`exited_at` integer,
+	`was_shift_open_at_exit` integer NOT NULL,
+	`discarded_visit_start_at` integer,
+	`last_shift_id` text,
+	`last_shift_changed_at` integer,
 	FOREIGN KEY (`workplace_id`) REFERENCES `workplaces`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -173,6 +177,7 @@ CREATE TABLE `shifts` (
 	`transferred_to` text,
 	`review_reason` text,
 	`needs_confirmation` integer NOT NULL,
+	`reviewed_at` integer,
 	`start_date` text NOT NULL,
 	`counted_minutes` integer NOT NULL,
 	`amount_cents` integer NOT NULL,
@@ -181,7 +186,7 @@ CREATE TABLE `shifts` (
 	CONSTRAINT "source_is_valid" CHECK("shifts"."source" in ('geofence', 'manual', 'planned')),
 	CONSTRAINT "status_is_valid" CHECK("shifts"."status" in ('planned', 'open', 'closed')),
 	CONSTRAINT "kind_is_valid" CHECK("shifts"."kind" in ('workload', 'extra')),
-	CONSTRAINT "review_reason_is_valid" CHECK("shifts"."review_reason" in ('shortDuration', 'followsPreviousShift', 'overlap', 'lateExit', 'missingExit')),
+	CONSTRAINT "review_reason_is_valid" CHECK("shifts"."review_reason" in ('shortDuration', 'followsPreviousShift', 'overlap', 'lateExit', 'missingArrival', 'missingExit', 'detectionStopped')),
 	CONSTRAINT "notes_is_valid" CHECK(length("shifts"."notes") between 0 and 2000),
 	CONSTRAINT "transferred_to_is_valid" CHECK(length("shifts"."transferred_to") between 1 and 60),
 	CONSTRAINT "amount_override_cents_is_valid" CHECK(typeof("shifts"."amount_override_cents") in ('integer', 'null') and "shifts"."amount_override_cents" between 0 and 1000000000),

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // Schema 07238b83
+  // Schema 5bf5f430
