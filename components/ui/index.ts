@@ -14,6 +14,7 @@ export { Field } from './form/Field';
 export { FormScreen } from './form/FormScreen';
 export { Input } from './form/Input';
 export { MonthField } from './form/MonthField';
+export { PickerField } from './form/PickerField';
 export { SelectField } from './form/SelectField';
 export { SwitchField } from './form/SwitchField';
 export { TextField } from './form/TextField';

@@ -54,6 +54,9 @@ export function getWindowHours(terms: PayTerms): number {
   return terms.fixedWindowH ?? 12;
 }
 
-export function getDueDate(terms: PayTerms, workMonth: Month): LocalDate {
+export function getDueDate(
+  terms: Pick<PayTerms, 'payDay' | 'paymentDelayMonths'>,
+  workMonth: Month
+): LocalDate {
   return getDateInMonth(addMonthsToMonth(workMonth, terms.paymentDelayMonths), terms.payDay);
 }
