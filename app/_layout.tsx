@@ -2,6 +2,8 @@ import { UiProviders } from '~/components/UiProviders';
 import { RootStack } from '~/components/account/RootStack';
 import { SessionProvider } from '~/contexts/SessionContext';
 
+export { ErrorScreen as ErrorBoundary } from '~/components/errors/ErrorScreen';
+
 export default function RootLayout() {
   return (
     <UiProviders>

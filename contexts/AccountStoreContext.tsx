@@ -8,7 +8,7 @@ export const DATABASE_QUERY_KEY = 'database';
 
 const AccountStoreContext = createContext<AccountStore | null>(null);
 
-function createQueryClient() {
+export function createQueryClient() {
   const options = { networkMode: 'always', retry: false } as const;
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }

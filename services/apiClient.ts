@@ -7,7 +7,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
-export type ApiErrorCode = ApiSchemas['ErrorCode'] | 'network_unreachable' | 'timeout';
+export type ApiErrorCode =
+  ApiSchemas['ErrorCode'] | 'network_unreachable' | 'timeout' | 'token_unreadable';
 
 export interface ApiResult<Data> {
   data?: Data;
@@ -30,6 +31,13 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function reportUnexpectedError(
+  { crashReporter }: Pick<PlatformAdapters, 'crashReporter'>,
+  error: unknown
+): void {
+  if (!(error instanceof ApiError)) crashReporter.reportError(error);
 }
 
 /** Buffers the body, so that the timeout also covers a response that stalls after its headers. */

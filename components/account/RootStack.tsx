@@ -12,8 +12,7 @@ export function RootStack() {
         <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="sign-in/index" options={{ animation: 'fade' }} />
-        <Stack.Screen name="sign-in/email" />
+        <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
       </Stack.Protected>
     </Stack>
   );

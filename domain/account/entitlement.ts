@@ -72,3 +72,9 @@ export function resolveEntitlement(
     isPurchased: grants.length > 0,
   };
 }
+
+/** Returns the products on offer, in display order. A subscription is changed in the store. */
+export function listOfferedProductIds({ plan, isPurchased }: Entitlement): ProductId[] {
+  if (plan === 'max') return [];
+  return isPurchased ? ['max_lifetime'] : ['pro_yearly', 'pro_monthly', 'max_lifetime'];
+}

@@ -21,5 +21,5 @@ export function useOpenedAccountStore(accountId: string) {
     );
   }, [adapters, accountId, attemptCount]);
 
-  return { ...result, retry: async () => setAttemptCount((count) => count + 1) };
+  return { ...result, retry: () => setAttemptCount((count) => count + 1) };
 }

@@ -1,0 +1,26 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '~/components/ui';
+import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
+
+export function WorkGroup() {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <ListGroup title={t('settings.groups.work')}>
+      <ListRow
+        icon="hospital-building"
+        title={t('settings.workplaces')}
+        value={t('settings.activeWorkplaces', { count: useActiveWorkplaces().length })}
+        onPress={() => router.navigate('/workplaces')}
+      />
+      <ListRow
+        icon="needle"
+        title={t('settings.portfolio')}
+        onPress={() => router.navigate('/portfolio')}
+      />
+    </ListGroup>
+  );
+}
