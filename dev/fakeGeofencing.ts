@@ -14,6 +14,7 @@ interface GeofencingState extends LocationAccess {
   coordinate: Coordinate | null;
   regions: GeofenceRegion[];
   insideWorkplaceIds: string[];
+  serviceSettingsOpenCount: number;
 }
 
 type GeofenceEventHandler = (event: GeofenceEvent) => Promise<unknown>;
@@ -27,6 +28,7 @@ const INITIAL_STATE: GeofencingState = {
   coordinate: { lat: -23.5572, lng: -46.6691 },
   regions: [],
   insideWorkplaceIds: [],
+  serviceSettingsOpenCount: 0,
 };
 
 export function createFakeGeofencing(storage?: StateStorage) {
@@ -67,6 +69,9 @@ export function createFakeGeofencing(storage?: StateStorage) {
         });
       }
       return getAccess();
+    },
+    async openServiceSettings() {
+      store.setState({ serviceSettingsOpenCount: store.getState().serviceSettingsOpenCount + 1 });
     },
     async getCurrentCoordinate() {
       const { permission, isServiceEnabled, coordinate } = store.getState();

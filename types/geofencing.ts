@@ -24,6 +24,8 @@ export interface Geofencing {
   getAccess(): Promise<LocationAccess>;
   /** Requests the foreground permission, then the background permission. */
   requestAccess(): Promise<LocationAccess>;
+  /** Opens the system screen nearest to the device-wide location switch. */
+  openServiceSettings(): Promise<void>;
   /** One fix for positioning a workplace's pin; null without permission or a fix. */
   getCurrentCoordinate(): Promise<Coordinate | null>;
   /** Replaces the monitored regions. An empty list stops monitoring. */

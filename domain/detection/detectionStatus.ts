@@ -1,7 +1,7 @@
 import type { Workplace } from '~/domain/workplaces/workplace';
 import type { Coordinate, LocationAccess } from '~/types/geofencing';
 
-export type LocationProblem = 'serviceOff' | 'permission' | 'approximate';
+type LocationProblem = 'serviceOff' | 'permission' | 'approximate';
 export type DetectionStatus = 'active' | 'unused' | LocationProblem;
 
 export function isMonitored<Row extends Workplace>(workplace: Row): workplace is Row & Coordinate {
@@ -17,4 +17,8 @@ export function getDetectionStatus(
   if (!access.isServiceEnabled) return 'serviceOff';
   if (access.permission !== 'always') return 'permission';
   return access.isPrecise ? 'active' : 'approximate';
+}
+
+export function isLocationProblem(status: DetectionStatus | undefined): status is LocationProblem {
+  return status === 'serviceOff' || status === 'permission' || status === 'approximate';
 }

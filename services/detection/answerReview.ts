@@ -1,3 +1,5 @@
+import { hasProcedures } from '~/database/queries/shiftAttachments';
+import type { AppDatabase } from '~/database/types';
 import type { Instant } from '~/domain/dates';
 import { mergeIntoPrevious } from '~/domain/detection/mergeShifts';
 import { revertToPlanned } from '~/domain/detection/plannedShifts';
@@ -80,4 +82,10 @@ export function markMissedShiftsWorked(context: DatabaseContext): Undo {
     .filter(isPlainMissedShift)
     .map((reviewCase) => confirmSuggestedTimes(reviewCase, context.now));
   return writeShiftsWithUndo(context.database, { savedShifts });
+}
+
+/** Whether `answer` would delete notes or procedures along with the shift. */
+export function deletesUserData(database: AppDatabase, shift: ShiftData, answer: ReviewAnswer) {
+  const deletesShift = answer === 'didNotWork' || (answer === 'discard' && !revertToPlanned(shift));
+  return deletesShift && (shift.notes !== '' || hasProcedures(database, shift.id));
 }

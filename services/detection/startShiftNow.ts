@@ -6,7 +6,7 @@ import type { DatabaseContext } from '~/services/databaseContext';
 import { readDetectionState } from '~/services/detection/readDetectionState';
 import { writeShifts } from '~/services/detection/shiftWrites';
 
-interface StartNowInput {
+export interface StartNowInput {
   workplaceId: string;
   /** Without it, a planned shift is matched as for an enter. */
   plannedShiftId?: string;

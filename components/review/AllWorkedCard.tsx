@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, Text } from '~/components/ui';
+import type { ReviewCase } from '~/domain/detection/reviewCases';
+import { sumCents } from '~/domain/money';
+import { useReviewActions } from '~/hooks/detection/useReviewCases';
+import { useFormatter } from '~/hooks/useFormatter';
+
+export function AllWorkedCard({ missedCases }: { missedCases: ReviewCase[] }) {
+  const { t } = useTranslation();
+  const { formatCompactAmount } = useFormatter();
+  const { markAllWorked } = useReviewActions();
+  const totalCents = sumCents(missedCases.map((missedCase) => missedCase.amountCents));
+
+  return (
+    <Card tone="primary" className="mb-3 gap-3">
+      <View>
+        <Text weight="semibold">{t('review.allWorked.title', { count: missedCases.length })}</Text>
+        {totalCents > 0 && (
+          <Text variant="label" color="textMuted">
+            {t('review.allWorked.total', { amount: formatCompactAmount(totalCents) })}
+          </Text>
+        )}
+      </View>
+      <Button
+        label={t('review.allWorked.action')}
+        icon="check-all"
+        size="small"
+        onPress={markAllWorked}
+      />
+    </Card>
+  );
+}

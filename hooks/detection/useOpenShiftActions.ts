@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '~/contexts/ToastContext';
+import { useCommitChange } from '~/hooks/useCommitChange';
+import { closeShiftNow } from '~/services/detection/closeShift';
+import { type StartNowInput, startShiftNow } from '~/services/detection/startShiftNow';
+
+export function useOpenShiftActions() {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { commit } = useCommitChange();
+
+  /** Returns whether a shift started. */
+  function startNow(input: StartNowInput): boolean {
+    const result = commit((context) => startShiftNow(context, input))?.result;
+    if (!result) return false;
+    const hasStarted = result === 'started';
+    showToast({
+      message: t(`detection.startNow.${result}`),
+      tone: hasStarted ? undefined : 'error',
+    });
+    return hasStarted;
+  }
+
+  function closeNow(shiftId: string) {
+    const closed = commit((context) => closeShiftNow(context, shiftId))?.result;
+    if (!closed) return;
+    showToast({
+      message: t(`detection.openShift.closeResult.${closed.result}`),
+      onUndo: () => commit(closed.undo),
+    });
+  }
+
+  return { startNow, closeNow };
+}
