@@ -10,7 +10,6 @@ import (
 
 	"rendeu/server/dev/devenv"
 	"rendeu/server/dev/fake"
-	"rendeu/server/internal/auth"
 	"rendeu/server/internal/domain"
 	"rendeu/server/internal/oapi"
 )
@@ -36,7 +35,7 @@ type identityTokenRequest struct {
 	Provider domain.Provider `json:"provider"`
 	Subject  string          `json:"subject"`
 	Email    string          `json:"email"`
-	// Nonce is the raw nonce, as POST /auth/apple takes it.
+	// Nonce is copied into the token, as Apple does, so the caller hashes it first.
 	Nonce string `json:"nonce"`
 }
 
@@ -53,7 +52,7 @@ func issueIdentityToken(writer http.ResponseWriter, request *http.Request, issue
 
 	claims := issuer.BuildClaims(body.Provider, body.Subject, body.Email)
 	if body.Nonce != "" {
-		claims["nonce"] = auth.HashNonce(body.Nonce)
+		claims["nonce"] = body.Nonce
 	}
 	// Any other address acts as a Google Workspace one, so that Google vouches for it.
 	_, host, hasHost := strings.Cut(body.Email, "@")

@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 
 	"rendeu/server/internal/app"
 	"rendeu/server/internal/apple"
@@ -63,6 +64,7 @@ func serveAPI(ctx context.Context, environment map[string]string, output io.Writ
 	application, err := app.New(ctx, settings, app.Dependencies{
 		Logger:        logger,
 		Now:           time.Now,
+		BcryptCost:    bcrypt.DefaultCost,
 		AppleURL:      apple.Origin,
 		GoogleKeysURL: auth.GoogleKeysURL,
 	})

@@ -9,6 +9,8 @@ import (
 	"os"
 	"strings"
 
+	"golang.org/x/crypto/bcrypt"
+
 	"rendeu/server/dev/fake"
 	"rendeu/server/internal/app"
 	"rendeu/server/internal/domain"
@@ -79,6 +81,7 @@ func (e *Environment) BuildDependencies(logger *slog.Logger) app.Dependencies {
 	return app.Dependencies{
 		Logger:           logger,
 		Now:              e.now,
+		BcryptCost:       bcrypt.MinCost,
 		AppleURL:         e.Issuer.URL(),
 		GoogleKeysURL:    e.Issuer.URL() + "/auth/keys",
 		PurchaseVerifier: fake.PurchaseVerifier{},

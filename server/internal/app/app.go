@@ -35,6 +35,7 @@ const (
 type Dependencies struct {
 	Logger        *slog.Logger
 	Now           domain.Clock
+	BcryptCost    int
 	AppleURL      string
 	GoogleKeysURL string
 	// PurchaseVerifier may be nil, and then every purchase is refused.
@@ -128,7 +129,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		Logger:         logger,
 		Now:            now,
 		Sessions:       auth.NewSessions(settings.SessionSecret, now),
-		EmailSignIn:    auth.NewEmailSignIn(a.store, sender, now),
+		EmailSignIn:    auth.NewEmailSignIn(a.store, sender, dependencies.BcryptCost, now),
 		ProviderSignIn: auth.NewProviderSignIn(a.store, appleClient, providerSettings, logger, now),
 		Accounts:       account.NewService(a.store, appleClient, dependencies.PurchaseVerifier, logger, now),
 		Referrals:      referral.NewService(a.store, now),

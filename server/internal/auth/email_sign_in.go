@@ -30,8 +30,8 @@ type EmailSignIn struct {
 }
 
 // NewEmailSignIn returns the service.
-func NewEmailSignIn(database *store.Store, sender *mail.Sender, now domain.Clock) *EmailSignIn {
-	return &EmailSignIn{store: database, sender: sender, hasher: newHasher(), now: now}
+func NewEmailSignIn(database *store.Store, sender *mail.Sender, bcryptCost int, now domain.Clock) *EmailSignIn {
+	return &EmailSignIn{store: database, sender: sender, hasher: newHasher(bcryptCost), now: now}
 }
 
 type pendingCode struct {

@@ -19,13 +19,15 @@ const (
 
 // hasher runs one bcrypt computation per processor, so that sign-ins cannot starve other requests.
 type hasher struct {
+	cost    int
 	queue   *semaphore.Weighted
 	workers *semaphore.Weighted
 }
 
-func newHasher() *hasher {
+func newHasher(cost int) *hasher {
 	processorCount := int64(runtime.GOMAXPROCS(0))
 	return &hasher{
+		cost:    cost,
 		queue:   semaphore.NewWeighted(processorCount * queueLengthPerProcessor),
 		workers: semaphore.NewWeighted(processorCount),
 	}
@@ -47,7 +49,7 @@ func (h *hasher) hashCode(ctx context.Context, code string) ([]byte, error) {
 		return nil, err
 	}
 	defer h.workers.Release(1)
-	return bcrypt.GenerateFromPassword([]byte(code), bcrypt.DefaultCost)
+	return bcrypt.GenerateFromPassword([]byte(code), h.cost)
 }
 
 // compareCode returns domain.ErrInvalidCode unless code matches codeHash.

@@ -63,8 +63,8 @@ func NewProviderSignIn(
 	}
 }
 
-// HashNonce returns the nonce claim that an Apple token carries for a raw nonce.
-func HashNonce(nonce string) string {
+// hashNonce returns the nonce claim that an Apple token carries for a raw nonce.
+func hashNonce(nonce string) string {
 	digest := sha256.Sum256([]byte(nonce))
 	return hex.EncodeToString(digest[:])
 }
@@ -77,7 +77,7 @@ func (s *ProviderSignIn) SignInWithApple(
 	if err != nil {
 		return domain.Account{}, err
 	}
-	if claims.Nonce != HashNonce(nonce) {
+	if claims.Nonce != hashNonce(nonce) {
 		return domain.Account{}, domain.ErrInvalidIdentityToken
 	}
 	identity := domain.Identity{Provider: domain.ProviderApple, Subject: claims.Subject, Email: claims.getVerifiedEmail()}
