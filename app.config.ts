@@ -159,6 +159,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: apiUrl && [

@@ -14,7 +14,7 @@ import { FakeDocumentPreview } from '~/dev/FakeDocumentPreview';
 import { FakeMapPicker } from '~/dev/FakeMapPicker';
 import { FakeProviderButton } from '~/dev/FakeProviderButton';
 import { mountSimulatorPanel } from '~/dev/panel/SimulatorPanel';
-//PENDING import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
+import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
 import type { PlatformComponents } from '~/types/platformComponents';
 
 const components: PlatformComponents = {
@@ -26,7 +26,7 @@ const components: PlatformComponents = {
 
 async function startPreview() {
   const adapters = await createBrowserAdapters();
-  //PENDING   adapters.geofencing.setEventHandler((event) => handleGeofenceEvent(adapters, event));
+  adapters.geofencing.setEventHandler((event) => handleGeofenceEvent(adapters, event));
   mountSimulatorPanel(adapters);
   await applyPendingScenario(adapters);
 

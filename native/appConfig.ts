@@ -12,3 +12,11 @@ export interface AppConfig {
 export function getAppConfig(): AppConfig {
   return Constants.expoConfig?.extra ?? {};
 }
+
+export function getReleaseApiUrl(): string {
+  const { apiUrl } = getAppConfig();
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error('This build has no https:// API address. Set API_URL and build it again.');
+  }
+  return apiUrl;
+}

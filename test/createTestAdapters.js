@@ -1,10 +1,6 @@
-import { readFileSync } from 'node:fs';
-import initSqlJs from 'sql.js/dist/sql-wasm.js';
-
 import { createFakeAdapters } from '~/dev/fakeAdapters';
 import { createFakeDatabases } from '~/dev/fakeDatabases';
-
-const wasmBinary = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
+import { loadSqlJs } from '~/test/loadSqlJs';
 
 async function rejectRequest() {
   throw new TypeError('Network request failed');
@@ -20,7 +16,7 @@ export async function createTestAdapters({
 } = {}) {
   const adapters = createFakeAdapters({
     apiUrl: 'https://api.test',
-    databases: createFakeDatabases(await initSqlJs({ wasmBinary }), databaseFiles),
+    databases: createFakeDatabases(await loadSqlJs(), databaseFiles),
     languageTag,
     getBaseTime: () => 0,
     sendRequest: fetch,

@@ -4,7 +4,7 @@ import { PlatformContext } from '~/contexts/PlatformContext';
 import { updateProfile } from '~/database/queries/profile';
 import { openAccountStore } from '~/services/accountStore';
 import { createDatabaseContext } from '~/services/databaseContext';
-//PENDING import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
+import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
 import { setTestPlan } from '~/test/accountFactories';
 import { createTestAdapters } from '~/test/createTestAdapters';
 import { testComponents } from '~/test/testComponents';
@@ -43,7 +43,7 @@ export async function launchApp(adapters, path = '/') {
  */
 export async function renderApp({ path, plan = 'pro', language = 'en', seed, ...options } = {}) {
   const adapters = await createTestAdapters({ languageTag: language, ...options });
-  //PENDING   adapters.geofencing.setEventHandler((event) => handleGeofenceEvent(adapters, event));
+  adapters.geofencing.setEventHandler((event) => handleGeofenceEvent(adapters, event));
   const store = plan && (await signIn(adapters, plan));
   const context = store && createDatabaseContext(store.database, adapters);
   const seeded = await seed?.(context, adapters);

@@ -3,6 +3,15 @@ import { createFakeAdapters } from '~/dev/fakeAdapters';
 import type { FakeAdapters } from '~/dev/fakeAdapters';
 import type { PickedFile } from '~/types/files';
 
+/** Playwright sets the stored value, so that one exported preview serves any server. */
+function getApiUrl(): string {
+  return (
+    localStorage.getItem('simulator.apiUrl') ??
+    process.env.EXPO_PUBLIC_DEV_API_URL ??
+    'http://127.0.0.1:8080'
+  );
+}
+
 function openFilePicker(): Promise<PickedFile | null> {
   const input = document.createElement('input');
   input.type = 'file';
@@ -19,7 +28,7 @@ function openFilePicker(): Promise<PickedFile | null> {
 /** The stand-ins, with their state kept in the browser's storage. */
 export async function createBrowserAdapters(): Promise<FakeAdapters> {
   const adapters = createFakeAdapters({
-    apiUrl: process.env.EXPO_PUBLIC_DEV_API_URL ?? 'http://127.0.0.1:8080',
+    apiUrl: getApiUrl(),
     databases: await loadDatabases(),
     languageTag: navigator.language,
     getBaseTime: () => Date.now(),

@@ -1,3 +1,4 @@
+/// <reference lib="dom.iterable" />
 import regularUrl from '@fontsource/roboto/files/roboto-latin-400-normal.woff2';
 import mediumUrl from '@fontsource/roboto/files/roboto-latin-500-normal.woff2';
 import semiboldUrl from '@fontsource/roboto/files/roboto-latin-600-normal.woff2';

@@ -41,7 +41,7 @@ export function Select<Value extends string>(props: {
   label: string;
   value: Value;
   options: readonly Value[];
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }) {
   return (
     <label>

@@ -16,7 +16,7 @@ const launchOptions = {
 async function openPreview(page, path, scenario = {}) {
   await page.addInitScript(
     (scenarioJson) => {
-      if (window === window.top && localStorage.length === 0) {
+      if (window === window.top && !localStorage.getItem('simulator.clock')) {
         localStorage.setItem('simulator.pendingScenario', scenarioJson);
       }
     },
