@@ -19,7 +19,7 @@ export function ProviderButton({ provider, disabled, onPress }: ProviderButtonPr
   const label = t(`account.signIn.${provider}`);
 
   return (
-    <View style={{ opacity: disabled ? 0.4 : 1, pointerEvents: disabled ? 'none' : 'auto' }}>
+    <View pointerEvents={disabled ? 'none' : 'auto'} style={{ opacity: disabled ? 0.4 : 1 }}>
       {provider === 'apple' ? (
         <AppleAuthenticationButton
           accessibilityLabel={label}

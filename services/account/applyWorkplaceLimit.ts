@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
-
+import { updateWorkplaceRow } from '~/database/queries/workplaceChanges';
 import { listWorkplaces } from '~/database/queries/workplaces';
-import { workplaces } from '~/database/schema';
 import type { Workplace } from '~/domain/workplaces/workplace';
 import { readHasProAccess } from '~/services/account/plan';
 import type { DatabaseContext } from '~/services/databaseContext';
+import { resetDetection } from '~/services/detection/resetDetection';
 
 /** Returns the active workplaces that the current plan does not allow: all but the oldest. */
 export function listWorkplacesOverLimit({ database, now }: DatabaseContext): Workplace[] {
@@ -18,11 +17,8 @@ export function listWorkplacesOverLimit({ database, now }: DatabaseContext): Wor
 export function applyWorkplaceLimit(context: DatabaseContext): Workplace[] {
   const excessWorkplaces = listWorkplacesOverLimit(context);
   for (const { id } of excessWorkplaces) {
-    context.database
-      .update(workplaces)
-      .set({ archived: true, archivedByDowngrade: true })
-      .where(eq(workplaces.id, id))
-      .run();
+    resetDetection(context, id);
+    updateWorkplaceRow(context.database, id, { archived: true, archivedByDowngrade: true });
   }
   return excessWorkplaces;
 }
