@@ -43,3 +43,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export type { Tone } from './tones';
 export { WorkplaceTile } from './WorkplaceTile';
+export { YearSelector } from './YearSelector';

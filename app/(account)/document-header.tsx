@@ -1,0 +1,1 @@
+export { AuthorForm as default } from '~/components/documents/AuthorForm';

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackupCard } from '~/components/backup/BackupCard';
+import { Button } from '~/components/ui';
+import { useExportBackup } from '~/hooks/backup/useExportBackup';
+import { useFormatInstant } from '~/hooks/backup/useFormatInstant';
+
+export function ExportCard({ isPrimary }: { isPrimary: boolean }) {
+  const { t } = useTranslation();
+  const formatInstant = useFormatInstant();
+  const { lastExportAt, isExporting, exportBackup } = useExportBackup();
+  return (
+    <BackupCard
+      icon="tray-arrow-up"
+      title={t('backup.export.title')}
+      subtitle={
+        lastExportAt === null
+          ? t('backup.export.never')
+          : t('backup.export.last', { date: formatInstant(lastExportAt) })
+      }
+      message={t('backup.export.message')}>
+      <Button
+        label={t(isExporting ? 'backup.export.busy' : 'backup.export.action')}
+        variant={isPrimary ? 'primary' : 'secondary'}
+        isLoading={isExporting}
+        onPress={exportBackup}
+      />
+    </BackupCard>
+  );
+}
