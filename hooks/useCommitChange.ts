@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountStore } from '~/contexts/AccountStoreContext';
 import { useToast } from '~/contexts/ToastContext';
+import { isDiskFullError } from '~/database/errors';
 import { commitChange } from '~/services/commitChange';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
 
@@ -22,7 +23,8 @@ export function useCommitChange() {
       return { result };
     } catch (error) {
       store.adapters.crashReporter.reportError(error);
-      showToast({ message: t('common.saveFailed'), tone: 'error' });
+      const messageKey = isDiskFullError(error) ? 'common.diskFull' : 'common.saveFailed';
+      showToast({ message: t(messageKey), tone: 'error' });
       return null;
     }
   }

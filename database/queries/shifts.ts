@@ -1,10 +1,11 @@
-import { between, eq, inArray } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNull } from 'drizzle-orm';
 
 import { listWorkplaces } from '~/database/queries/workplaces';
-import { shifts } from '~/database/schema';
+import { shifts, workplaces } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import { upsertRows } from '~/database/upsertRows';
-import type { LocalDate } from '~/domain/dates';
+import { HOUR_MS, type Instant, type LocalDate } from '~/domain/dates';
+import { MAX_SHIFT_HOURS } from '~/domain/limits';
 import { priceShift } from '~/domain/shifts/pricing';
 import type { Shift, ShiftData } from '~/domain/shifts/shift';
 
@@ -35,6 +36,26 @@ export function listOpenShifts(database: AppDatabase): Shift[] {
     .where(eq(shifts.status, 'open'))
     .orderBy(shifts.start)
     .all();
+}
+
+/** Returns the earliest planned shift at an active workplace that has not ended by `now`. */
+export function findNextPlannedShift(database: AppDatabase, now: Instant): Shift | undefined {
+  return database
+    .select()
+    .from(shifts)
+    .innerJoin(workplaces, eq(workplaces.id, shifts.workplaceId))
+    .where(
+      and(
+        eq(shifts.status, 'planned'),
+        gt(shifts.start, now - MAX_SHIFT_HOURS * HOUR_MS),
+        gt(shifts.end, now),
+        isNull(shifts.transferredTo),
+        eq(workplaces.archived, false)
+      )
+    )
+    .orderBy(shifts.start)
+    .limit(1)
+    .get()?.shifts;
 }
 
 /** The only way to insert or update shifts: it recalculates their derived fields. */
