@@ -110,3 +110,17 @@ body.phone-frame {
   color: #ffffff;
   writing-mode: vertical-rl;
 }
+
+/* Form controls, drawn as on a phone. The field around a text box shows its focus. */
+input,
+textarea {
+  outline: none;
+}
+
+select {
+  font-family: Roboto, sans-serif;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}
