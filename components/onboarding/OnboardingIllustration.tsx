@@ -17,20 +17,24 @@ export function OnboardingIllustration({ icon, title, detail }: OnboardingIllust
   return (
     <View
       aria-hidden
-      className="h-[208px] justify-end overflow-hidden rounded-[24px] bg-primaryTint p-3">
+      className="max-h-[380px] min-h-[168px] grow justify-end overflow-hidden rounded-[24px] bg-primaryTint p-3">
       <View className="absolute inset-0">
-        <Svg width="100%" height="100%" viewBox="0 0 350 208" preserveAspectRatio="xMidYMid slice">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 -80 350 380"
+          preserveAspectRatio="xMidYMid slice">
           <Path
-            d="M-20 70 370 6M-20 160 370 96M44-20 90 230M250-20 296 230"
+            d="M-20-10 370-74M-20 110 370 46M-20 240 370 176M20-100 98 320M240-100 318 320"
             stroke={colors.background}
             strokeOpacity={0.7}
             strokeWidth={12}
           />
-          <Circle cx={175} cy={82} r={92} fill={colors.primary} fillOpacity={0.08} />
+          <Circle cx={175} cy={82} r={128} fill={colors.primary} fillOpacity={0.08} />
           <Circle
             cx={175}
             cy={82}
-            r={60}
+            r={80}
             fill={colors.primary}
             fillOpacity={0.14}
             stroke={colors.primary}
@@ -38,7 +42,7 @@ export function OnboardingIllustration({ icon, title, detail }: OnboardingIllust
             strokeDasharray="2 7"
             strokeLinecap="round"
           />
-          <G transform="translate(125 28)">
+          <G transform="translate(115 22) scale(1.2)">
             <Path d={LOGO_PATHS.pin} fill={colors.primary} />
             <Path
               d={LOGO_PATHS.clockHands}

@@ -6,6 +6,7 @@ import {
   replaceTerms,
   updateWorkplaceRow,
 } from '~/database/queries/workplaceChanges';
+import { areDistant } from '~/domain/detection/distance';
 import type { TermsDraft } from '~/domain/workplaces/termsHistory';
 import type { Workplace } from '~/domain/workplaces/workplace';
 import type { DatabaseContext } from '~/services/databaseContext';
@@ -47,7 +48,8 @@ export function updateWorkplace(
   updateWorkplaceRow(context.database, id, details);
   if (details.timeZone !== previous.timeZone) repriceShifts(context.database, id);
 
-  const isPinMoved = details.lat !== previous.lat || details.lng !== previous.lng;
+  // Adjusting the pin within the same site keeps the stored presence, so it opens no second shift.
+  const isPinMoved = areDistant(previous, { ...previous, ...details });
   const needsReset = previous.detectionEnabled && (isPinMoved || !details.detectionEnabled);
   if (needsReset) resetDetection(context, id);
   return needsReset;

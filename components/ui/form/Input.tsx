@@ -51,7 +51,8 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`min-w-0 flex-1 px-0 py-3 text-[16px] text-text outline-none ${props.multiline ? 'min-h-[96px]' : ''}`}
+        style={{ fontSize: 16, color: colors.text }}
+        className={`min-w-0 flex-1 px-0 py-3 ${props.multiline ? 'min-h-[96px]' : ''}`}
       />
       {suffix ? <Text color="textMuted">{suffix}</Text> : null}
     </View>
