@@ -34,7 +34,7 @@ type inviteText struct {
 var inviteTexts = []inviteText{
 	{
 		Language:   domain.Portuguese,
-		Title:      "Você ganhou 30 dias de Rendeu Pro",
+		Title:      "Aceite o convite e ganhe 30 dias de Rendeu Pro",
 		Summary:    "O Rendeu registra seus plantões sozinho e mostra quanto você tem a receber, e quando.",
 		CodeLabel:  "Seu código de convite",
 		OpenButton: "Abrir no Rendeu",
@@ -50,7 +50,7 @@ var inviteTexts = []inviteText{
 	},
 	{
 		Language:   domain.English,
-		Title:      "You got 30 days of Rendeu Pro",
+		Title:      "Accept the invite and get 30 days of Rendeu Pro",
 		Summary:    "Rendeu logs your shifts by itself and shows how much you are owed, and when.",
 		CodeLabel:  "Your invite code",
 		OpenButton: "Open in Rendeu",

@@ -91,12 +91,10 @@
   <body>
     <main>
       <header>
-        <svg width="44" height="44" viewBox="0 0 44 44" aria-hidden="true">
-          <rect width="44" height="44" rx="12" fill="#fc8019" />
-          <g fill="none" stroke="#282c3f" stroke-width="3" stroke-linecap="round" stroke-linejoin="round">
-            <circle cx="22" cy="22" r="12" />
-            <path d="M22 15v7l5 3" />
-          </g>
+        <svg width="44" height="44" viewBox="0 0 100 100" aria-hidden="true">
+          <rect width="100" height="100" rx="26" fill="#fc8019" />
+          <path fill="#ffffff" d="M50 17a25 25 0 0 0-25 25c0 14.5 14.5 31.5 22.3 39.8a3.7 3.7 0 0 0 5.4 0C60.5 73.5 75 56.5 75 42a25 25 0 0 0-25-25Z" />
+          <path fill="none" stroke="#282c3f" stroke-width="6" stroke-linecap="round" stroke-linejoin="round" d="M50 29.5V43l9.5 6" />
         </svg>
         Rendeu
       </header>

@@ -20,16 +20,15 @@ func ValidateValue(schema *openapi3.Schema, value any) error {
 	if !isSchemaError {
 		return err
 	}
-	path := schemaError.JSONPointer()
-	// The reason of an allOf mismatch is in its cause, whose path is relative.
+	// The reason of an allOf mismatch is in its cause.
 	for {
 		cause, hasCause := errors.AsType[*openapi3.SchemaError](schemaError.Origin)
 		if !hasCause {
 			break
 		}
 		schemaError = cause
-		path = append(path, cause.JSONPointer()...)
 	}
+	path := schemaError.JSONPointer()
 	if len(path) == 0 {
 		return errors.New(schemaError.Reason)
 	}

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	redisTimeout = 250 * time.Millisecond
+	redisTimeout = 500 * time.Millisecond
 	// An IPv6 subscriber controls a whole /64.
 	ipv6PrefixLength = 64
 )

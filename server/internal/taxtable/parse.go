@@ -9,7 +9,6 @@ import (
 	"slices"
 	"strconv"
 	"strings"
-	"time"
 
 	"rendeu/server/internal/oapi"
 	"rendeu/server/internal/store"
@@ -52,10 +51,6 @@ func validateFields(fields map[string]any) error {
 	if err := oapi.ValidateValue(spec.Components.Schemas["TaxTable"].Value, fields); err != nil {
 		return err
 	}
-	validFrom, _ := fields["validFrom"].(string)
-	if date, err := time.Parse(time.DateOnly, validFrom); err != nil || date.Year() < earliestYear {
-		return fmt.Errorf("validFrom: %q must be a calendar date from the year %d on", validFrom, earliestYear)
-	}
 	return validateDecimals(nil, fields)
 }
 
@@ -87,6 +82,9 @@ func validateTable(table oapi.TaxTable) error {
 		validateSocialBrackets("socialBrackets", table.SocialBrackets, table.SocialCeiling),
 		validateIncomeBrackets("incomeBrackets", table.IncomeBrackets),
 		validateReduction("reduction", table.Reduction),
+	}
+	if table.ValidFrom.Year() < earliestYear {
+		problems = append(problems, fmt.Errorf("validFrom: %s must be in %d or later", table.ValidFrom, earliestYear))
 	}
 	if table.SocialCeiling == 0 {
 		problems = append(problems, errors.New("socialCeiling: must be above 0"))
