@@ -16,7 +16,7 @@ const MAX_CONTRACT_HOURS = 31 * 24;
 const SUGGESTED_FLAT_RATE_PCT = 14;
 export const RESIDENT_RATE_PCTS = [11, 20] as const;
 
-const contractHoursSchema = z
+export const contractHoursSchema = z
   .string()
   .trim()
   .regex(/^(\d+\s*h?)?$/i, asErrorKey('workplaces.errors.contractHoursInvalid'))
