@@ -1,6 +1,6 @@
-import { desc, eq, max, sql } from 'drizzle-orm';
+import { desc, eq, inArray, max, sql } from 'drizzle-orm';
 
-import { type Procedure, procedures } from '~/database/schema';
+import { type Procedure, procedures, shifts } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 
 const insertionOrder = sql`${procedures}.rowid`;
@@ -25,4 +25,17 @@ export function listProcedureHistory(database: AppDatabase) {
     .orderBy(desc(latestRowId))
     .all()
     .map(({ name, category }) => ({ name, category }));
+}
+
+/** Sets the date of the shifts' procedures to their shift's start date. */
+export function updateProcedureDates(database: AppDatabase, shiftIds: string[]): void {
+  const startDate = database
+    .select({ startDate: shifts.startDate })
+    .from(shifts)
+    .where(eq(shifts.id, procedures.shiftId));
+  database
+    .update(procedures)
+    .set({ date: sql`${startDate}` })
+    .where(inArray(procedures.shiftId, shiftIds))
+    .run();
 }

@@ -11,6 +11,7 @@ import {
 } from '~/domain/dates';
 
 export const MAX_RECURRENCE_MONTHS = 24;
+export const RECURRENCE_MONTH_PRESETS = [3, 6, 12, MAX_RECURRENCE_MONTHS];
 export const MAX_INTERVAL_WEEKS = 12;
 export const MAX_INTERVAL_DAYS = 60;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -45,6 +46,11 @@ export type RecurrenceScope = 'single' | 'following';
 export function getUntilDate(fromDate: LocalDate, monthCount: number): LocalDate {
   const month = addMonthsToMonth(getMonthOfDate(fromDate), monthCount);
   return addDaysToDate(getDateInMonth(month, Number(fromDate.slice(8))), -1);
+}
+
+/** Returns the preset month count that lasts from `fromDate` through `untilDate`, if any. */
+export function findDurationPreset(fromDate: LocalDate, untilDate: LocalDate): number | undefined {
+  return RECURRENCE_MONTH_PRESETS.find((count) => getUntilDate(fromDate, count) === untilDate);
 }
 
 /** Returns the rule of `kind` that has an occurrence on `date`. */
@@ -110,4 +116,15 @@ export function listOccurrenceDates(recurrence: RecurrenceInput, fromDate: Local
   return listCandidateDates(recurrence, fromDate)
     .filter((date) => fromDate <= date && date <= recurrence.untilDate)
     .sort();
+}
+
+/** Returns `rule` with every occurrence `dayCount` days later than from `firstDate`. */
+export function delayRule(rule: RecurrenceRule, firstDate: LocalDate, dayCount: number) {
+  if (rule.kind !== 'weekly') return moveRule(rule, firstDate, addDaysToDate(firstDate, dayCount));
+  return { ...rule, weekdays: rule.weekdays.map((weekday) => (weekday + dayCount) % 7).sort() };
+}
+
+export function isSameRule(left: RecurrenceRule, right: RecurrenceRule): boolean {
+  const serialize = (rule: RecurrenceRule) => JSON.stringify(rule, Object.keys(rule).sort());
+  return serialize(left) === serialize(right);
 }

@@ -8,6 +8,8 @@ export interface Schedule {
   endTime: LocalTime | null;
 }
 
+export type ScheduleChanges = Partial<Omit<Schedule, 'endDate'>>;
+
 export const TIME_PRESETS = [
   { key: 'day', startTime: '07:00', endTime: '19:00' },
   { key: 'night', startTime: '19:00', endTime: '07:00' },
@@ -30,14 +32,13 @@ export function getEndDayOffset({ date, endDate }: Pick<Schedule, 'date' | 'endD
 }
 
 /** Moves the end date with the start date. A multi-day shift keeps its day count when a time changes. */
-export function updateSchedule(schedule: Schedule, changes: Partial<Schedule>): Schedule {
-  const updated = { ...schedule, ...changes };
-  if (changes.endDate) return updated;
+export function updateSchedule(schedule: Schedule, changes: ScheduleChanges): Schedule {
+  const { date, startTime, endTime } = { ...schedule, ...changes };
   const dayOffset = getEndDayOffset(schedule);
   const isMultiDay = dayOffset > getEndDayOffset(createSchedule(schedule.date, schedule));
   return isMultiDay
-    ? { ...updated, endDate: addDaysToDate(updated.date, dayOffset) }
-    : createSchedule(updated.date, updated);
+    ? { date, startTime, endTime, endDate: addDaysToDate(date, dayOffset) }
+    : createSchedule(date, { startTime, endTime });
 }
 
 /** `hourCount` is at most 24. */

@@ -6,12 +6,10 @@ import {
   type Instant,
   type LocalDate,
 } from '~/domain/dates';
+import { EARLY_ARRIVAL_MS } from '~/domain/detection/thresholds';
 import { MAX_SHIFT_HOURS } from '~/domain/limits';
 import { createShiftData, type ShiftData } from '~/domain/shifts/shift';
 import { type LocalDateTime, toInstant, toLocalDateTime } from '~/domain/timeZones';
-
-/** A start further than this from the planned start no longer belongs to that plan. */
-const PLANNED_START_TOLERANCE_MS = 2 * HOUR_MS;
 
 /** What the user enters. Times are local to the workplace; a null `end` leaves the shift open. */
 export interface ShiftInput extends Pick<
@@ -74,6 +72,7 @@ export function toPlannedShift(shift: ShiftData): ShiftData {
     editedByUser: false,
     reviewReason: null,
     needsConfirmation: false,
+    reviewedAt: null,
   };
 }
 
@@ -103,10 +102,7 @@ export function createShiftFromInput(
 /** The planned start selects the rate, so it must not outlive a move to another time. */
 function keepsPlannedTimes(shift: ShiftData, edited: ShiftData): boolean {
   if (shift.plannedStart === null) return false;
-  const toleranceMs = Math.max(
-    PLANNED_START_TOLERANCE_MS,
-    Math.abs(shift.start - shift.plannedStart)
-  );
+  const toleranceMs = Math.max(EARLY_ARRIVAL_MS, Math.abs(shift.start - shift.plannedStart));
   return Math.abs(edited.start - shift.plannedStart) <= toleranceMs;
 }
 
@@ -127,7 +123,7 @@ export function applyShiftInput(
   return {
     ...edited,
     ...(keepsPlannedTimes(shift, edited) ? {} : { plannedStart: null, plannedEnd: null }),
-    ...(isConfirmed ? { reviewReason: null, needsConfirmation: false } : {}),
+    ...(isConfirmed ? { reviewReason: null, needsConfirmation: false, reviewedAt: now } : {}),
     status: edited.end === null ? 'open' : 'closed',
     startTyped: shift.startTyped || isStartChanged,
     endTyped: shift.endTyped || isEndChanged,

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ShiftDetailScreen } from '~/components/shifts/detail/ShiftDetailScreen';
+import { ShiftFormScreen } from '~/components/shifts/form/ShiftFormScreen';
+import { toFormValues } from '~/components/shifts/form/shiftFormValues';
+import { useShiftDetail } from '~/hooks/shifts/useShiftDetail';
+import { useFormatter } from '~/hooks/useFormatter';
+
+export default function EditShiftRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const formatter = useFormatter();
+  const detail = useShiftDetail(id);
+  // The detail screen explains both a missing and a read-only shift.
+  if (!detail || detail.workplace.archived) return <ShiftDetailScreen shiftId={id} />;
+  return <ShiftFormScreen key={id} baseValues={toFormValues(detail, formatter)} detail={detail} />;
+}
