@@ -5,10 +5,6 @@ import type { AppDatabase } from '~/database/types';
 import { getMonthOfDate, type LocalDate, type Month } from '~/domain/dates';
 import type { Shift } from '~/domain/shifts/shift';
 
-export function findPayment(database: AppDatabase, id: string): Payment | undefined {
-  return database.select().from(payments).where(eq(payments.id, id)).get();
-}
-
 export function findLinkedPayment(database: AppDatabase, shiftId: string): Payment | undefined {
   return database.select().from(payments).where(eq(payments.shiftId, shiftId)).get();
 }

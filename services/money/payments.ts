@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import { findLinkedPayment, findPayment } from '~/database/queries/payments';
+import { findLinkedPayment } from '~/database/queries/payments';
 import { findShift } from '~/database/queries/shifts';
 import { type Payment, payments } from '~/database/schema';
 import { upsertRows } from '~/database/upsertRows';
 import type { LocalDate } from '~/domain/dates';
 import { type Allocation, getSettledCents } from '~/domain/payments/allocation';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
+import { findRecord } from '~/services/money/records';
 
 export interface Deposit {
   workplaceId: string;
@@ -35,7 +36,7 @@ export function recordDeposit({ database, createId }: DatabaseContext, deposit: 
 
 /** `deposit` has one allocation. A payment moved to another workplace or month loses its shift. */
 export function updatePayment({ database }: DatabaseContext, id: string, deposit: Deposit): void {
-  const payment = findPayment(database, id);
+  const payment = findRecord(database, payments, id);
   const [values] = listPaymentValues(deposit);
   if (!payment) throw new Error(`no payment has id ${id}`);
   if (!values) throw new Error('deposit must allocate a positive amount');
@@ -55,7 +56,7 @@ export function restorePayment({ database }: DatabaseContext, payment: Payment):
 }
 
 export function deletePayment({ database }: DatabaseContext, id: string): Undo {
-  const payment = findPayment(database, id);
+  const payment = findRecord(database, payments, id);
   database.delete(payments).where(eq(payments.id, id)).run();
   return (context) => {
     if (payment) restorePayment(context, payment);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { invoices, payItems, taxSlips } from '~/database/schema';
+import type { invoices, payItems, payments, taxSlips } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import { upsertRows } from '~/database/upsertRows';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
@@ -8,12 +8,14 @@ import type { DatabaseContext, Undo } from '~/services/databaseContext';
 /** The tables whose rows the user edits one by one and that no other row refers to. */
 export type RecordTable = typeof invoices | typeof payItems | typeof taxSlips;
 
-export function findRecord<Table extends RecordTable>(
+export type FindableTable = RecordTable | typeof payments;
+
+export function findRecord<Table extends FindableTable>(
   database: AppDatabase,
   table: Table,
   id: string
 ) {
-  const row = database.select().from<RecordTable>(table).where(eq(table.id, id)).get();
+  const row = database.select().from<FindableTable>(table).where(eq(table.id, id)).get();
   return row as Table['$inferSelect'] | undefined;
 }
 

@@ -10,10 +10,15 @@ import january2026 from '~/server/taxtables/2026-01-01.json';
 
 export const BUNDLED_TAX_TABLES: TaxTableFile[] = [february2024, january2025, may2025, january2026];
 
-/** Returns every known table, oldest first. A cached table replaces the bundled one of its date. */
-export function listTaxTables(database: AppDatabase): TaxTable[] {
+/** Returns every known table as published. A cached table replaces the bundled one of its date. */
+export function listTaxTableFiles(database: AppDatabase): TaxTableFile[] {
   const files = [...BUNDLED_TAX_TABLES, ...listCachedTaxTables(database)];
-  return convertTaxTables([...new Map(files.map((file) => [file.validFrom, file])).values()]);
+  return [...new Map(files.map((file) => [file.validFrom, file])).values()];
+}
+
+/** Returns every known table in centavos, oldest first. */
+export function listTaxTables(database: AppDatabase): TaxTable[] {
+  return convertTaxTables(listTaxTableFiles(database));
 }
 
 /** Returns the `validFrom` of the table in force on `date`, or of the first table before that. */

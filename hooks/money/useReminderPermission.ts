@@ -1,0 +1,22 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { DATABASE_QUERY_KEY, useAccountStore } from '~/contexts/AccountStoreContext';
+import { syncDevice } from '~/services/syncDevice';
+
+export function useReminderPermission() {
+  const store = useAccountStore();
+  const { notifier, device } = store.adapters;
+  // Under this key the permission is read again on every foreground.
+  const { data: hasPermission = true, refetch } = useQuery({
+    queryKey: [DATABASE_QUERY_KEY, 'reminderPermission'],
+    queryFn: () => notifier.hasPermission(),
+  });
+
+  const { mutate } = useMutation({
+    // After a refusal the system shows no prompt, and only its settings can grant the permission.
+    mutationFn: async () =>
+      (await notifier.requestPermission()) ? syncDevice(store) : device.openSystemSettings(),
+    onSettled: () => refetch(),
+  });
+  return { hasPermission, requestPermission: () => mutate() };
+}
