@@ -118,7 +118,7 @@ textarea {
 }
 
 select {
-  font-family: Roboto, sans-serif;
+  font-family: Roboto, sans-serif !important;
 }
 
 div:has(+ input[role='switch']) {
