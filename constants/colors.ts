@@ -34,8 +34,8 @@ export type ColorScheme = 'light' | 'dark';
 const darkColors: ThemeColors = {
   background: '#121212',
   surface: '#1e1e1e',
-  raised: '#303030',
-  track: '#2a2a2a',
+  raised: '#3a3a3a',
+  track: '#292929',
   border: '#333333',
   text: '#f2f2f2',
   textMuted: '#a6a9b5',

@@ -6,6 +6,9 @@ import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 import { useGoBack } from '~/hooks/useGoBack';
 
+/** A longer title, such as a workplace's name, is set in smaller type. */
+const LONG_TITLE_LENGTH = 26;
+
 export interface ScreenHeaderProps {
   /** A string, or nested `Text` for mixed weights. */
   title?: ReactNode;
@@ -28,6 +31,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const goBack = useGoBack();
   if (!title && !leading && !actions) return null;
+  const isLongTitle = typeof title === 'string' && title.length > LONG_TITLE_LENGTH;
 
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-2.5">
@@ -40,12 +44,17 @@ export function ScreenHeader({
       )}
       <View className="flex-1">
         {overline ? (
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5} numberOfLines={1}>
             {overline}
           </Text>
         ) : null}
         {title ? (
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <Text
+            variant={isLongTitle ? 'section' : 'title'}
+            weight="bold"
+            role="heading"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={3}>
             {title}
           </Text>
         ) : null}

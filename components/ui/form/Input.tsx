@@ -39,7 +39,8 @@ export function Input({
         ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
