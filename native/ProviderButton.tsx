@@ -18,8 +18,13 @@ export function ProviderButton({ provider, disabled, onPress }: ProviderButtonPr
   const { colorScheme } = useTheme();
   const label = t(`account.signIn.${provider}`);
 
+  // Apple's button has no disabled state.
+  function handlePress() {
+    if (!disabled) onPress();
+  }
+
   return (
-    <View pointerEvents={disabled ? 'none' : 'auto'} style={{ opacity: disabled ? 0.4 : 1 }}>
+    <View style={{ opacity: disabled ? 0.4 : 1 }}>
       {provider === 'apple' ? (
         <AppleAuthenticationButton
           accessibilityLabel={label}
@@ -27,7 +32,7 @@ export function ProviderButton({ provider, disabled, onPress }: ProviderButtonPr
           buttonStyle={AppleAuthenticationButtonStyle[colorScheme === 'dark' ? 'WHITE' : 'BLACK']}
           cornerRadius={12}
           style={BUTTON_STYLE}
-          onPress={() => onPress()}
+          onPress={handlePress}
         />
       ) : (
         <GoogleSigninButton
@@ -36,7 +41,7 @@ export function ProviderButton({ provider, disabled, onPress }: ProviderButtonPr
           color={colorScheme}
           disabled={disabled}
           style={BUTTON_STYLE}
-          onPress={onPress}
+          onPress={handlePress}
         />
       )}
     </View>

@@ -26,6 +26,16 @@ export default function DeleteAccountScreen() {
         errorTitle={t('account.deletion.failedTitle')}
         offlineMessage={t('account.deletion.offline')}
       />
+      <Field label={label}>
+        <Input
+          label={label}
+          value={typedWord}
+          onChangeText={setTypedWord}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Field>
       <Button
         variant="danger"
         icon="trash-can-outline"
@@ -43,16 +53,6 @@ export default function DeleteAccountScreen() {
   return (
     <Screen title={t('account.deletion.title')} leading="back" footer={footer}>
       <DeletionSummary />
-      <Field label={label} className="mt-2">
-        <Input
-          label={label}
-          value={typedWord}
-          onChangeText={setTypedWord}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-      </Field>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { DetectionStatusRow } from '~/components/detection/DetectionStatusRow';
 import { ListGroup, ListRow } from '~/components/ui';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
 
@@ -16,6 +17,7 @@ export function WorkGroup() {
         value={t('settings.activeWorkplaces', { count: useActiveWorkplaces().length })}
         onPress={() => router.navigate('/workplaces')}
       />
+      <DetectionStatusRow />
       <ListRow
         icon="needle"
         title={t('settings.portfolio')}

@@ -101,8 +101,15 @@ export function CodeStep({ delivery, onDelivered, onChangeEmail }: CodeStepProps
         error={resend.error ?? requestError}
         offlineMessage={t('account.offline.signIn')}
       />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        {isUsable && <Button {...resendProps} variant="text" size="small" />}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {isUsable && resendProps.disabled && (
+          <Text variant="label" color="textMuted">
+            {resendProps.label}
+          </Text>
+        )}
+        {isUsable && !resendProps.disabled && (
+          <Button {...resendProps} variant="text" size="small" />
+        )}
         <Button
           label={t('account.code.changeEmail')}
           variant="text"
