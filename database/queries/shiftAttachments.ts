@@ -8,9 +8,17 @@ export function hasProcedures(database: AppDatabase, shiftId: string): boolean {
   return query.where(eq(procedures.shiftId, shiftId)).get() !== undefined;
 }
 
+/** Returns those of `shiftIds` that have a linked payment. */
+export function listPaidShiftIds(database: AppDatabase, shiftIds: readonly string[]) {
+  const query = database.select({ shiftId: payments.shiftId }).from(payments);
+  return query
+    .where(inArray(payments.shiftId, shiftIds))
+    .all()
+    .map((row) => row.shiftId);
+}
+
 export function hasLinkedPayment(database: AppDatabase, shiftId: string): boolean {
-  const query = database.select({ id: payments.id }).from(payments);
-  return query.where(eq(payments.shiftId, shiftId)).get() !== undefined;
+  return listPaidShiftIds(database, [shiftId]).length > 0;
 }
 
 /** Moves the procedures, and the linked payment unless `toShiftId` already has one. */
@@ -20,8 +28,4 @@ export function moveAttachments(database: AppDatabase, fromShiftId: string, toSh
   if (!hasLinkedPayment(database, toShiftId)) {
     database.update(payments).set(link).where(eq(payments.shiftId, fromShiftId)).run();
   }
-}
-
-export function unlinkPayments(database: AppDatabase, paymentIds: readonly string[]): void {
-  database.update(payments).set({ shiftId: null }).where(inArray(payments.id, paymentIds)).run();
 }

@@ -1,18 +1,29 @@
-import { moveAttachments, unlinkPayments } from '~/database/queries/shiftAttachments';
+import { moveLinkedPayment } from '~/database/queries/payments';
+import { updateProcedureDates } from '~/database/queries/procedures';
+import { listPaidShiftIds, moveAttachments } from '~/database/queries/shiftAttachments';
 import { captureShifts, restoreShifts } from '~/database/queries/shiftSnapshot';
 import { deleteShifts, saveShifts } from '~/database/queries/shifts';
+import { payments } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
+import { upsertRows } from '~/database/upsertRows';
 import type { DetectionChange } from '~/domain/detection/detectionState';
 import type { Undo } from '~/services/databaseContext';
 
 type ShiftWrites = Pick<DetectionChange, 'savedShifts' | 'removal'>;
 
+/** A shift's procedures and linked payment follow it to its successor, date and workplace. */
 export function writeShifts(database: AppDatabase, { savedShifts, removal }: ShiftWrites): void {
   if (removal) {
     if (removal.successorId) moveAttachments(database, removal.shiftId, removal.successorId);
     deleteShifts(database, [removal.shiftId]);
   }
-  saveShifts(database, savedShifts);
+  const rows = saveShifts(database, savedShifts);
+  const savedIds = rows.map((shift) => shift.id);
+  updateProcedureDates(database, savedIds);
+  const paidIds = listPaidShiftIds(database, savedIds);
+  for (const shift of rows.filter(({ id }) => paidIds.includes(id))) {
+    moveLinkedPayment(database, shift);
+  }
 }
 
 export function writeShiftsWithUndo(database: AppDatabase, writes: ShiftWrites): Undo {
@@ -22,9 +33,7 @@ export function writeShiftsWithUndo(database: AppDatabase, writes: ShiftWrites):
   writeShifts(database, writes);
 
   return (context) => {
-    // restoreShifts relinks only unlinked payments, and a merge may have moved one.
-    const paymentIds = snapshot.linkedPayments.map((payment) => payment.id);
-    unlinkPayments(context.database, paymentIds);
     restoreShifts(context.database, snapshot);
+    upsertRows(context.database, payments, snapshot.linkedPayments);
   };
 }
