@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ReviewCardHeader } from '~/components/review/ReviewCardHeader';
 import { createReviewText } from '~/components/review/reviewText';
@@ -12,6 +12,8 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 const MAIN_ANSWER_COUNT = 2;
+/** With larger text, the main answers are stacked. */
+const MAX_ROW_FONT_SCALE = 1.2;
 
 function OverlapNote({ workplaceId }: { workplaceId: string }) {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ export function ReviewCard({ reviewCase }: { reviewCase: ReviewCase }) {
   const { submitAnswer } = useReviewActions();
   const { getQuestion, getAnswerLabel } = createReviewText(reviewCase, t, useFormatter());
   const { shift, workplace, answers, overlappingShift } = reviewCase;
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const otherAnswers = answers.slice(MAIN_ANSWER_COUNT);
   const canEditTimes = answers.includes('setEnd') && !workplace.archived;
 
@@ -37,7 +40,7 @@ export function ReviewCard({ reviewCase }: { reviewCase: ReviewCase }) {
       variant={variant}
       size="small"
       onPress={() => submitAnswer(reviewCase, answer)}
-      className={variant === 'text' ? '' : 'min-w-[45%] max-w-full grow'}
+      className={variant === 'text' || isStacked ? '' : 'flex-1'}
     />
   );
 
@@ -46,7 +49,7 @@ export function ReviewCard({ reviewCase }: { reviewCase: ReviewCase }) {
       <ReviewCardHeader reviewCase={reviewCase} />
       <Text>{getQuestion()}</Text>
       {overlappingShift && <OverlapNote workplaceId={overlappingShift.workplaceId} />}
-      <View className="flex-row flex-wrap gap-2">
+      <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
         {answers
           .slice(0, MAIN_ANSWER_COUNT)
           .map((answer, index) => renderAnswer(answer, index === 0 ? 'primary' : 'secondary'))}

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { ShiftTimeRange } from '~/components/shifts/ShiftTimeRange';
 import { Text, WorkplaceTile } from '~/components/ui';
@@ -9,12 +9,17 @@ import { isCountedShift } from '~/domain/shifts/shift';
 import { toLocalDate } from '~/domain/timeZones';
 import { useFormatter } from '~/hooks/useFormatter';
 
+/** Below this width, in points at the default text size, the amount moves under the name. */
+const MIN_ROW_WIDTH = 375;
+
 /** Names the shift and its amount, and opens its detail. */
 export function ReviewCardHeader({ reviewCase }: { reviewCase: ReviewCase }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatCompactAmount, formatShortDateWithWeekday } = useFormatter();
   const { shift, workplace, amountCents } = reviewCase;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_ROW_WIDTH;
   const isCounted = isCountedShift(shift);
 
   return (
@@ -23,15 +28,12 @@ export function ReviewCardHeader({ reviewCase }: { reviewCase: ReviewCase }) {
       onPress={() => router.push(`/shifts/${shift.id}`)}
       className="min-h-[44px] flex-row items-center gap-3 active:opacity-60">
       <WorkplaceTile workplace={workplace} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text weight="medium" numberOfLines={2} className="shrink">
+      <View className={isNarrow ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
+        <View className={isNarrow ? '' : 'flex-1'}>
+          <Text weight="medium" numberOfLines={2}>
             {workplace.name}
           </Text>
-          {amountCents > 0 && <Text weight="bold">{formatCompactAmount(amountCents)}</Text>}
-        </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="caption" color="textMuted" className="shrink">
+          <Text variant="caption" color="textMuted">
             {`${formatShortDateWithWeekday(toLocalDate(shift.start, workplace.timeZone))} · `}
             <ShiftTimeRange
               shift={shift}
@@ -40,6 +42,9 @@ export function ReviewCardHeader({ reviewCase }: { reviewCase: ReviewCase }) {
               color="textMuted"
             />
           </Text>
+        </View>
+        <View className={isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
+          {amountCents > 0 && <Text weight="bold">{formatCompactAmount(amountCents)}</Text>}
           <Text variant="caption" color={isCounted ? 'success' : 'warning'}>
             {t(isCounted ? 'review.counted' : 'review.notCounted')}
           </Text>
