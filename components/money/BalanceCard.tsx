@@ -4,16 +4,24 @@ import { View } from 'react-native';
 
 import { BalanceStatusBadge } from '~/components/money/BalanceStatusBadge';
 import { Card, ProgressBar, Text, WorkplaceTile } from '~/components/ui';
-import type { MonthBalance } from '~/domain/ledger/monthBalance';
 import { clampToZero } from '~/domain/money';
+import type { BalanceWithNet } from '~/hooks/money/useBalances';
 import { useFormatter } from '~/hooks/useFormatter';
 
+interface BalanceCardProps extends BalanceWithNet {
+  showMonth?: boolean;
+}
+
 /** One workplace's month: the pending amount, how much arrived, and when the rest is due. */
-export function BalanceCard({ balance, subtitle }: { balance: MonthBalance; subtitle: string }) {
+export function BalanceCard({ balance, estimatedNetCents, showMonth }: BalanceCardProps) {
   const { t } = useTranslation();
-  const { formatAmount, formatCompactAmount } = useFormatter();
+  const { formatAmount, formatCompactAmount, formatMonthTitle } = useFormatter();
   const router = useRouter();
   const { workplace, month, expectedCents, receivedCents, pendingCents } = balance;
+  const detail =
+    estimatedNetCents === null
+      ? t('money.shiftCount', { count: balance.counted.shiftCount })
+      : t('money.balance.estimatedNet', { amount: formatAmount(estimatedNetCents) });
 
   function openDetail() {
     router.push({ pathname: '/balance', params: { workplaceId: workplace.id, month } });
@@ -29,7 +37,7 @@ export function BalanceCard({ balance, subtitle }: { balance: MonthBalance; subt
               {workplace.name}
             </Text>
             <Text variant="caption" color="textMuted">
-              {subtitle}
+              {showMonth ? `${formatMonthTitle(month)}\n${detail}` : detail}
             </Text>
           </View>
           <Text weight="bold" color={pendingCents > 0 ? 'text' : 'textMuted'}>

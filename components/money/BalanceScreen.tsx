@@ -110,7 +110,6 @@ export function BalanceScreen({ workplaceId, month }: BalanceScreenProps) {
           <AmountRow
             title={t('tax.payslip.net')}
             cents={payslip.netCents}
-            hasChevron
             onPress={() =>
               router.dismissTo({ pathname: '/money', params: { ...params, segment: 'payslip' } })
             }

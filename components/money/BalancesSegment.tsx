@@ -10,7 +10,7 @@ import { KeyAmountCard } from '~/components/money/KeyAmountCard';
 import { SettlementList } from '~/components/money/SettlementList';
 import { Banner, ListGroup, ListRow, Sheet } from '~/components/ui';
 import type { Month } from '~/domain/dates';
-import { type BalanceWithNet, useMonthBalances } from '~/hooks/money/useBalances';
+import { useMonthBalances } from '~/hooks/money/useBalances';
 import { useFormatter } from '~/hooks/useFormatter';
 
 /** The Expected × Received segment of the Money tab. */
@@ -23,17 +23,11 @@ export function BalancesSegment({ month }: { month: Month }) {
   const balances = rows.map((row) => row.balance);
   const closeSheet = () => setOpenSheet(null);
 
-  const columns = [
+  const optionalColumns = [
     { label: t('money.withheld'), cents: totals.withheldCents },
     { label: t('money.writtenOff'), cents: totals.writtenOffCents },
     { label: t('money.overpaid'), cents: totals.overpaidCents },
   ].filter((column) => column.cents > 0);
-
-  function formatSubtitle({ balance, estimatedNetCents }: BalanceWithNet) {
-    return estimatedNetCents === null
-      ? t('money.shiftCount', { count: balance.counted.shiftCount })
-      : t('money.balance.estimatedNet', { amount: formatAmount(estimatedNetCents) });
-  }
 
   return (
     <>
@@ -45,16 +39,12 @@ export function BalancesSegment({ month }: { month: Month }) {
           columns={[
             { label: t('money.expected'), cents: totals.expectedCents },
             { label: t('money.received'), cents: totals.receivedCents, color: 'success' },
-            ...columns,
+            ...optionalColumns,
           ]}
         />
       </KeyAmountCard>
       {rows.map((row) => (
-        <BalanceCard
-          key={row.balance.workplace.id}
-          balance={row.balance}
-          subtitle={formatSubtitle(row)}
-        />
+        <BalanceCard key={row.balance.workplace.id} {...row} />
       ))}
       {totals.unconfirmed.shiftCount > 0 && (
         <Banner

@@ -14,19 +14,18 @@ import {
   Screen,
   SectionHeader,
 } from '~/components/ui';
-import type { MonthBalance } from '~/domain/ledger/monthBalance';
-import { useReceivables } from '~/hooks/money/useBalances';
+import { type BalanceWithNet, useReceivables } from '~/hooks/money/useBalances';
 import { useReminderPermission } from '~/hooks/money/useReminderPermission';
 import { useFormatter } from '~/hooks/useFormatter';
 
 /** Every unpaid month of every workplace, by due date, which puts the overdue ones first. */
 export function OwedScreen() {
   const { t } = useTranslation();
-  const { formatCompactAmount, formatMonthTitle } = useFormatter();
+  const { formatCompactAmount } = useFormatter();
   const router = useRouter();
-  const { balances, receivableCents, overdueCents } = useReceivables();
+  const { rows, receivableCents, overdueCents } = useReceivables();
   const { hasPermission, requestPermission } = useReminderPermission();
-  const [oldestDebt] = balances;
+  const oldestDebt = rows[0]?.balance;
 
   if (!oldestDebt) {
     return (
@@ -44,13 +43,14 @@ export function OwedScreen() {
 
   const paymentParams = { workplaceId: oldestDebt.workplace.id, month: oldestDebt.month };
 
-  function renderBalance({ item: balance, index }: { item: MonthBalance; index: number }) {
-    const startsSection = balance.status !== balances[index - 1]?.status;
-    const titleKey = balance.status === 'overdue' ? 'money.owed.overdue' : 'money.owed.upcoming';
+  function renderBalance({ item, index }: { item: BalanceWithNet; index: number }) {
+    const { status } = item.balance;
+    const startsSection = status !== rows[index - 1]?.balance.status;
+    const titleKey = status === 'overdue' ? 'money.owed.overdue' : 'money.owed.upcoming';
     return (
       <View className="gap-3 pt-3">
         {startsSection && <SectionHeader title={t(titleKey)} />}
-        <BalanceCard balance={balance} subtitle={formatMonthTitle(balance.month)} />
+        <BalanceCard {...item} showMonth />
       </View>
     );
   }
@@ -92,8 +92,8 @@ export function OwedScreen() {
         />
       }>
       <FlashList
-        data={balances}
-        keyExtractor={({ workplace, month }) => `${workplace.id}-${month}`}
+        data={rows}
+        keyExtractor={({ balance }) => `${balance.workplace.id}-${balance.month}`}
         renderItem={renderBalance}
         contentContainerStyle={{ paddingHorizontal: 20 }}
         ListHeaderComponent={header}

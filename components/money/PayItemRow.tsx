@@ -18,7 +18,6 @@ export function PayItemRow({ item, balance }: { item: PayItem; balance: MonthBal
       title={item.name}
       cents={item.amountCents}
       sign={item.kind === 'deduction' ? '−' : undefined}
-      hasChevron={isEditable}
       onPress={isEditable ? openForm : undefined}
     />
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyAmountCard } from '~/components/money/KeyAmountCard';
 import { Legend } from '~/components/money/Legend';
 import { useTheme } from '~/contexts/ThemeContext';
+import { sumCents } from '~/domain/money';
 import type { Payslip } from '~/domain/tax/payslip';
 import { isPublicScheme } from '~/domain/tax/socialSecurity';
 
@@ -30,12 +31,16 @@ export function NetPayCard({ payslip, label }: { payslip: Payslip; label: string
       cents: payslip.deductionsCents,
       color: colors.primaryText,
     },
-  ]
-    .filter((share) => share.cents > 0)
-    .map((share) => ({
-      ...share,
-      label: `${share.name} ${Math.round((share.cents / payslip.grossCents) * 100)}%`,
-    }));
+  ].filter((share) => share.cents > 0);
+
+  // Differences of the rounded running total add up to exactly 100.
+  const sumShares = (count: number) => sumCents(shares.slice(0, count).map(({ cents }) => cents));
+  const getRunningPercent = (count: number) =>
+    Math.round((sumShares(count) / sumShares(shares.length)) * 100);
+  const entries = shares.map((share, index) => ({
+    ...share,
+    label: `${share.name} ${getRunningPercent(index + 1) - getRunningPercent(index)}%`,
+  }));
 
   return (
     <KeyAmountCard label={label} cents={payslip.netCents}>
@@ -48,7 +53,7 @@ export function NetPayCard({ payslip, label }: { payslip: Payslip; label: string
           />
         ))}
       </View>
-      <Legend entries={shares} />
+      <Legend entries={entries} />
     </KeyAmountCard>
   );
 }

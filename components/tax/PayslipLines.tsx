@@ -25,7 +25,7 @@ export function PayslipLines({ payslip }: { payslip: Payslip }) {
       .map((item) => <PayItemRow key={item.id} item={item} balance={balance} />);
 
   return (
-    <ListGroup>
+    <ListGroup footer={t('tax.payslip.tapHint')}>
       {balance.salaryCents > 0 && (
         <AmountRow title={t('money.salary')} cents={balance.salaryCents} />
       )}
@@ -33,7 +33,6 @@ export function PayslipLines({ payslip }: { payslip: Payslip }) {
         <AmountRow
           title={t('tax.payslip.shifts')}
           cents={balance.counted.amountCents}
-          hasChevron
           onPress={() => router.push({ pathname: '/balance', params: balanceParams })}
         />
       )}

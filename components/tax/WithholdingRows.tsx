@@ -36,7 +36,6 @@ export function ContributionRow({
         subtitle={subtitle}
         cents={amountCents}
         sign="−"
-        hasChevron
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -75,7 +74,6 @@ export function IncomeTaxRow({
         subtitle={details.filter(Boolean).join(' · ')}
         cents={amountCents}
         sign="−"
-        hasChevron
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

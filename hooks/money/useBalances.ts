@@ -47,7 +47,10 @@ export function useMonthBalances(month: Month) {
 }
 
 export function useReceivables() {
-  return useDatabaseQuery(['money', 'receivables'], getReceivables);
+  return useDatabaseQuery(['money', 'receivables'], (context) => {
+    const { balances, receivableCents, overdueCents } = getReceivables(context);
+    return { rows: addEstimatedNet(context, balances), receivableCents, overdueCents };
+  });
 }
 
 /** Returns one balance with the records behind it, or null for an unknown workplace. */
