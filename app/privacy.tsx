@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, IconTile, Screen, Text } from '~/components/ui';
+import { useSession } from '~/contexts/SessionContext';
+import { useGoBack } from '~/hooks/useGoBack';
 
 const TOPICS = [
   { name: 'location', icon: 'map-marker-radius-outline' },
@@ -13,9 +15,10 @@ const TOPICS = [
 
 export default function PrivacyScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack(useSession().accountId === null ? '/sign-in' : '/');
 
   return (
-    <Screen title={t('account.privacy.title')} leading="back">
+    <Screen title={t('account.privacy.title')} leading="back" onLeadingPress={goBack}>
       <Text color="textMuted">{t('account.privacy.intro')}</Text>
       {TOPICS.map(({ name, icon }) => (
         <Card key={name} className="gap-2">

@@ -2,9 +2,8 @@ import { createContext, type PropsWithChildren, useEffect, useState } from 'reac
 
 import { usePlatform } from '~/contexts/PlatformContext';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
-import { readSession } from '~/services/account/session';
+import { restoreSession } from '~/services/account/restoreSession';
 import { type Session, subscribeToSession } from '~/services/account/sessionState';
-import { finishInterruptedWipes } from '~/services/account/wipeAccount';
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -12,15 +11,18 @@ const SessionContext = createContext<Session | null>(null);
 export function SessionProvider({ children }: PropsWithChildren) {
   const { adapters } = usePlatform();
   const [session, setSession] = useState<Session | null>(null);
+  const [error, setError] = useState<Error | null>(null);
 
   useEffect(() => {
     const unsubscribe = subscribeToSession(adapters, setSession);
-    finishInterruptedWipes(adapters)
-      .then(() => readSession(adapters))
-      .then((storedSession) => setSession((current) => current ?? storedSession));
+    restoreSession(adapters).then(
+      (storedSession) => setSession((current) => current ?? storedSession),
+      setError
+    );
     return unsubscribe;
   }, [adapters]);
 
+  if (error) throw error;
   return session && <SessionContext value={session}>{children}</SessionContext>;
 }
 

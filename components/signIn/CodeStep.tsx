@@ -30,7 +30,7 @@ export function CodeStep({ delivery, onDelivered, onChangeEmail }: CodeStepProps
   const [code, setCode] = useState('');
   const { verification, hasAttemptsLeft } = useCodeVerification(delivery.email, () => setCode(''));
   const resend = useCodeRequest((nextDelivery) => {
-    showToast({ message: t('account.code.resent') });
+    if (nextDelivery.expiresAt !== null) showToast({ message: t('account.code.resent') });
     onDelivered(nextDelivery);
   });
   const validSeconds = useCountdown(delivery.expiresAt ?? Infinity);

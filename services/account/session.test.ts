@@ -1,6 +1,7 @@
 import { findAccount } from '~/database/queries/account';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import { refreshAccount } from '~/services/account/accountRequest';
+import { restoreSession } from '~/services/account/restoreSession';
 import { readSession, signOut, startSession } from '~/services/account/session';
 import { openAccountStore } from '~/services/accountStore';
 import { syncDevice } from '~/services/syncDevice';
@@ -60,6 +61,17 @@ test('signing out stops detection, clears the token and keeps the file', async (
   expect(await adapters.tokenStore.get()).toBeNull();
   expect(adapters.geofencing.getState().regions).toEqual([]);
   expect(listWorkplaces(database)).toHaveLength(1);
+});
+
+test('the launch after an interrupted sign-out stops detection', async () => {
+  const { adapters, store } = await createDetectingStore();
+  adapters.deviceStore.remove('activeAccountId');
+
+  expect(await restoreSession(adapters)).toEqual({ accountId: null });
+
+  // Waits for the queued device updates.
+  await syncDevice(store);
+  expect(adapters.geofencing.getState().regions).toEqual([]);
 });
 
 test("another account gets an empty database and none of the first one's geofences", async () => {

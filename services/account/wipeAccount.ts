@@ -17,7 +17,6 @@ export async function wipeAccount(adapters: PlatformAdapters, accountId: string)
   if (isSignedOut && areFilesDeleted) setDeletionStage(deviceStore, accountId, null);
 }
 
-/** Runs at launch, before the session is read. Needs no network. */
 export async function finishInterruptedWipes(adapters: PlatformAdapters): Promise<void> {
   for (const accountId of listAcceptedDeletionAccountIds(adapters.deviceStore)) {
     await wipeAccount(adapters, accountId);

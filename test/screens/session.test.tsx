@@ -5,6 +5,7 @@ import { closeAccountStore } from '~/services/accountStore';
 import { buildApiAccount } from '~/test/accountFactories';
 import { createFakeApi, neverRespond, respondWithError } from '~/test/createFakeApi';
 import { insertWorkplace } from '~/test/factories';
+import { pressControl } from '~/test/pressControl';
 import { flushUpdates, launchApp, renderApp } from '~/test/renderApp';
 
 test('a signed-in route shows Sign-in while signed out', async () => {
@@ -13,10 +14,13 @@ test('a signed-in route shows Sign-in while signed out', async () => {
   expect(getPathname()).toBe('/sign-in');
 });
 
-test('the privacy page opens while signed out', async () => {
-  await renderApp({ path: '/privacy', plan: null });
-
+test('the privacy page opens while signed out and goes back to Sign-in', async () => {
+  const { getPathname } = await renderApp({ path: '/privacy', plan: null });
   expect(screen.getByText('What the server keeps')).toBeOnTheScreen();
+
+  await pressControl('Back');
+
+  expect(getPathname()).toBe('/sign-in');
 });
 
 test('a launch does not wait for the server', async () => {
