@@ -3,30 +3,32 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/ui';
 
+function LegendItem({ label, markerClass }: { label: string; markerClass: string }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className={`rounded-full ${markerClass}`} />
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 /** Decorative: each day's label already states what the chips show. */
 export function CalendarLegend({ hasHoliday }: { hasHoliday: boolean }) {
   const { t } = useTranslation();
-  const renderLabel = (label: string, className?: string) => (
-    <Text variant="caption" color="textMuted" className={className}>
-      {label}
-    </Text>
-  );
-
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3">
-      <View className="flex-row items-center gap-1">
-        <View className="h-2 w-2 rounded-full bg-textMuted" />
-        {renderLabel(t('shifts.state.worked'))}
-      </View>
-      <View className="flex-row items-center gap-1">
-        <View className="h-2 w-2 rounded-full border border-textMuted" />
-        {renderLabel(t('shifts.state.planned'))}
-      </View>
-      {renderLabel(t('shifts.state.transferred'), 'line-through')}
+      <LegendItem label={t('shifts.state.worked')} markerClass="h-2 w-2 bg-textMuted" />
+      <LegendItem label={t('shifts.state.planned')} markerClass="h-2 w-2 border border-textMuted" />
+      <Text variant="caption" color="textMuted" className="line-through">
+        {t('shifts.state.transferred')}
+      </Text>
       {hasHoliday && (
-        <Text variant="caption" weight="medium" color="primaryText" className="underline">
-          {t('calendar.legend.holiday')}
-        </Text>
+        <LegendItem
+          label={t('calendar.legend.holiday')}
+          markerClass="h-3.5 w-3.5 border border-primary bg-primaryTint"
+        />
       )}
     </View>
   );

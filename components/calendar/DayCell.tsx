@@ -49,13 +49,12 @@ export const DayCell = memo(function DayCell({
       onLongPress={() => onLongPress(date)}
       className={`min-h-[72px] flex-1 items-center gap-0.5 rounded-control px-px pb-0.5 active:opacity-50 ${isSelected ? 'bg-track' : ''}`}>
       <View
-        className={`h-[28px] min-w-[28px] items-center justify-center rounded-full ${isToday ? 'bg-primary' : ''}`}>
+        className={`h-[28px] min-w-[28px] items-center justify-center rounded-full ${isToday ? 'bg-primary' : holiday ? 'border border-primary bg-primaryTint' : ''}`}>
         <Text
           variant="label"
           weight={isToday || holiday ? 'bold' : 'medium'}
           color={isToday ? 'onPrimary' : holiday ? 'primaryText' : 'text'}
-          maxFontSizeMultiplier={1.3}
-          className={holiday ? 'underline' : undefined}>
+          maxFontSizeMultiplier={1.3}>
           {Number(date.slice(8))}
         </Text>
       </View>

@@ -37,6 +37,7 @@ export function DaySheet({ day, onAddShift, onAddRecurrence, onClose }: DaySheet
           <Button
             variant="secondary"
             label={t('calendar.newRecurrence')}
+            accessibilityLabel={t('calendar.day.addRecurrence')}
             className="grow"
             onPress={onAddRecurrence}
           />

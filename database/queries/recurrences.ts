@@ -10,13 +10,19 @@ export function findRecurrence(database: AppDatabase, id: string | null): Recurr
   return database.select().from(recurrences).where(eq(recurrences.id, id)).get();
 }
 
-/** Returns `shift` and the later shifts of its series, earliest first. */
+/** Returns `shift` and the later shifts of its series at the same workplace, earliest first. */
 export function listFollowingShifts(database: AppDatabase, shift: Shift): Shift[] {
   if (shift.seriesId === null) return [shift];
   return database
     .select()
     .from(shifts)
-    .where(and(eq(shifts.seriesId, shift.seriesId), gte(shifts.start, shift.start)))
+    .where(
+      and(
+        eq(shifts.seriesId, shift.seriesId),
+        eq(shifts.workplaceId, shift.workplaceId),
+        gte(shifts.start, shift.start)
+      )
+    )
     .orderBy(shifts.start)
     .all();
 }

@@ -5,7 +5,7 @@ import { isInMatchWindow } from '~/domain/detection/plannedShifts';
 import { getReviewKind } from '~/domain/detection/reviewCases';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { listLaterOccurrences } from '~/services/shifts/deleteShift';
-import { canRevertTransfer } from '~/services/shifts/transferShift';
+import { hasDuplicate } from '~/services/shifts/shiftPlan';
 
 export type ShiftDetail = NonNullable<ReturnType<typeof readShiftDetail>>;
 
@@ -22,6 +22,6 @@ export function readShiftDetail(context: DatabaseContext, shiftId: string) {
     laterOccurrenceCount: isPlanned ? listLaterOccurrences(database, shift).length : 0,
     reviewKind: getReviewKind(shift, listOpenShifts(database), now),
     canStartNow: isPlanned && isInMatchWindow(shift, now) && !isTransferred,
-    canRevertTransfer: isTransferred && canRevertTransfer(context, shift),
+    hasDuplicate: hasDuplicate(context, shift),
   };
 }

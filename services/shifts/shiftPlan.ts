@@ -77,3 +77,8 @@ export function readConflicts(
   ).filter(({ id }) => !replacedIds.has(id));
   return findConflicts(shifts, storedShifts, now);
 }
+
+/** Whether counting the stored `shift` would count another shift's hours twice. */
+export function hasDuplicate(context: DatabaseContext, shift: ShiftData): boolean {
+  return readConflicts(context, [shift], [shift]).duplicates.length > 0;
+}

@@ -1,8 +1,7 @@
-import type { ShiftData } from '~/domain/shifts/shift';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
 import { writeShiftsWithUndo } from '~/services/detection/shiftWrites';
 import { getEditableShift } from '~/services/shifts/getEditableShift';
-import { readConflicts } from '~/services/shifts/shiftPlan';
+import { hasDuplicate } from '~/services/shifts/shiftPlan';
 
 export function transferShift(
   { database }: DatabaseContext,
@@ -16,14 +15,9 @@ export function transferShift(
   return writeShiftsWithUndo(database, { savedShifts: [{ ...shift, ...changes }] });
 }
 
-/** False when the same shift was recorded again after the transfer. */
-export function canRevertTransfer(context: DatabaseContext, shift: ShiftData): boolean {
-  return readConflicts(context, [shift], [shift]).duplicates.length === 0;
-}
-
 export function revertTransfer(context: DatabaseContext, shiftId: string): Undo {
   const shift = getEditableShift(context.database, shiftId);
-  if (!canRevertTransfer(context, shift)) throw new Error(`shift ${shiftId} has a duplicate`);
+  if (hasDuplicate(context, shift)) throw new Error(`shift ${shiftId} has a duplicate`);
   return writeShiftsWithUndo(context.database, {
     savedShifts: [{ ...shift, transferredTo: null }],
   });

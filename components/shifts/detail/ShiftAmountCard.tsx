@@ -22,10 +22,7 @@ export function ShiftAmountCard({ detail: { shift, workplace } }: { detail: Shif
         <Text variant="label" color="textMuted">
           {t('shifts.detail.amount')}
         </Text>
-        <Badge
-          label={t(status.labelKey)}
-          tone={status.tone === 'neutral' ? 'primary' : status.tone}
-        />
+        <Badge label={t(status.labelKey)} tone={status.tone} />
       </View>
       {isSalaried ? (
         <Text variant="title">{t('shifts.salaried')}</Text>

@@ -14,16 +14,16 @@ import { revertTransfer } from '~/services/shifts/transferShift';
 function TransferStatus({ detail }: { detail: ShiftDetail }) {
   const { t } = useTranslation();
   const { commitWithUndo } = useCommitChange();
-  const { shift, workplace, canRevertTransfer } = detail;
+  const { shift, workplace, hasDuplicate } = detail;
   return (
     <>
       <Banner
         tone="neutral"
         icon="account-arrow-right-outline"
         title={t('shifts.transfer.to', { name: shift.transferredTo })}
-        message={t(canRevertTransfer ? 'shifts.transfer.notCounted' : 'shifts.transfer.replaced')}
+        message={t(hasDuplicate ? 'shifts.transfer.replaced' : 'shifts.transfer.notCounted')}
       />
-      {canRevertTransfer && !workplace.archived && (
+      {!hasDuplicate && !workplace.archived && (
         <Button
           variant="secondary"
           icon="undo"
@@ -40,13 +40,14 @@ function TransferStatus({ detail }: { detail: ShiftDetail }) {
   );
 }
 
-function ReviewPrompt({ detail: { shift, workplace, reviewKind } }: { detail: ShiftDetail }) {
+function ReviewPrompt({ detail }: { detail: ShiftDetail }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { commitWithUndo } = useCommitChange();
+  const { shift, workplace, reviewKind, hasDuplicate } = detail;
   if (reviewKind === null) return null;
 
-  if (reviewKind !== 'missedPlannedShift') {
+  if (reviewKind !== 'missedPlannedShift' || hasDuplicate) {
     return (
       <Banner
         icon="help-circle-outline"

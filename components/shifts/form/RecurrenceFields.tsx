@@ -69,7 +69,10 @@ export function RecurrenceFields({ form, values, error }: RecurrenceFieldsProps)
           label={t('shifts.recurrence.duration')}
           options={RECURRENCE_MONTH_PRESETS.map((count) => ({
             value: count,
-            label: t('shifts.recurrence.months', { count }),
+            label:
+              count < 12
+                ? t('shifts.recurrence.months', { count })
+                : t('shifts.recurrence.years', { count: count / 12 }),
           }))}
           value={findDurationPreset(date, untilDate)}
           onChange={(monthCount) =>

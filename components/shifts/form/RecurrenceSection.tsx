@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { RecurrenceFields } from '~/components/shifts/form/RecurrenceFields';
-import type { useShiftForm } from '~/components/shifts/form/useShiftForm';
+import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
 import { ListGroup, MoreOptions, Note, SwitchField } from '~/components/ui';
 import { useFormatter } from '~/hooks/useFormatter';
 import { formatRecurrenceRule } from '~/utils/formatRecurrenceRule';
 
 interface RecurrenceSectionProps {
-  state: ReturnType<typeof useShiftForm>;
+  state: ShiftFormState;
   error?: string;
 }
 

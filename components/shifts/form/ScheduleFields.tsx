@@ -71,6 +71,7 @@ export function ScheduleFields({
               label: t(`shifts.presets.${key}`),
               icon: PRESET_ICONS[key],
             }))}
+            isScrollable
             value={selectedPreset?.key}
             onChange={selectPreset}
           />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DraftProcedures } from '~/components/procedures/DraftProcedures';
-import { PayFields } from '~/components/shifts/form/PayFields';
+import { KindFields } from '~/components/shifts/form/KindFields';
 import { RecurrenceSection } from '~/components/shifts/form/RecurrenceSection';
 import { ScheduleFields } from '~/components/shifts/form/ScheduleFields';
 import { ShiftConflicts } from '~/components/shifts/form/ShiftConflicts';
@@ -12,6 +12,7 @@ import {
   setFormValues,
   type ShiftFormValues,
 } from '~/components/shifts/form/shiftFormValues';
+import { SplitField } from '~/components/shifts/form/SplitField';
 import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
 import { useShiftForm } from '~/components/shifts/form/useShiftForm';
 import { AmountField, ChoiceField, FormScreen, MoreOptions, TextField } from '~/components/ui';
@@ -87,9 +88,10 @@ export function ShiftFormScreen({ baseValues, detail }: ShiftFormScreenProps) {
         error={isRecurrenceError(error) ? undefined : errorKey}
         onChange={changeSchedule}
       />
-      {preview && <ShiftConflicts preview={preview} />}
-      <PayFields state={state} />
+      <SplitField state={state} />
       <RecurrenceSection state={state} error={isRecurrenceError(error) ? errorKey : undefined} />
+      {preview && <ShiftConflicts preview={preview} />}
+      <KindFields state={state} />
       {!detail && (!isRepeating || values.procedures.length > 0) && (
         <DraftProcedures
           value={values.procedures}

@@ -1,26 +1,33 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { StartNowButton } from '~/components/detection/StartNowButton';
-import type { useShiftForm } from '~/components/shifts/form/useShiftForm';
-import { listOpenShifts } from '~/database/queries/shifts';
-import { useDatabaseQuery, useToday } from '~/hooks/useDatabaseQuery';
+import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
+import { useToday } from '~/hooks/useDatabaseQuery';
 import { useGoBack } from '~/hooks/useGoBack';
+import { useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';
 
 /** Starting leaves the form, so it is offered only while the form holds nothing to lose. */
-export function StartNowShortcut({ state }: { state: ReturnType<typeof useShiftForm> }) {
-  const goBack = useGoBack();
+export function StartNowShortcut({ state }: { state: ShiftFormState }) {
+  const goBack = useEffectEvent(useGoBack());
   const today = useToday();
-  const openShifts = useDatabaseQuery(['openShifts'], ({ database }) => listOpenShifts(database));
   const { form, values, isRepeating } = state;
+  const { hasOpenShift } = useWorkplaceUsage(values.workplaceId);
+  const [isStarted, setIsStarted] = useState(false);
+  // Leaves after the reset has rendered; before that, the form would ask about unsaved changes.
+  useEffect(() => {
+    if (isStarted) goBack();
+  }, [isStarted]);
+
   const hasDetails =
     values.kind === 'extra' ||
     values.notes !== '' ||
     values.amountOverride !== '' ||
     values.procedures.length > 0;
-  const isOpen = openShifts.some(({ workplaceId }) => workplaceId === values.workplaceId);
-  if (values.date !== today || isRepeating || hasDetails || isOpen) return null;
+  if (values.date !== today || isRepeating || hasDetails || hasOpenShift) return null;
 
   function leaveForm() {
     form.reset(undefined, { keepDirtyValues: false });
-    goBack();
+    setIsStarted(true);
   }
 
   return (

@@ -25,6 +25,8 @@ import { saveShift } from '~/services/shifts/saveShift';
 import type { ShiftRequest } from '~/services/shifts/shiftPlan';
 import { asErrorKey } from '~/utils/formSchemas';
 
+export type ShiftFormState = ReturnType<typeof useShiftForm>;
+
 /** Fields that the user has not changed follow `baseValues`, which detection may update. */
 export function useShiftForm(baseValues: ShiftFormValues, detail: ShiftDetail | undefined) {
   const { t } = useTranslation();
