@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { IconButton } from '~/components/ui/IconButton';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
+import { YearSelector } from '~/components/ui/YearSelector';
 import { listMonths, type Month } from '~/domain/dates';
 import { useFormatter } from '~/hooks/useFormatter';
+
+const getYear = (month: Month) => Number(month.slice(0, 4));
 
 export interface MonthRange {
   minMonth?: Month;
@@ -30,9 +31,8 @@ export function MonthSheet({
   onSelect,
   onClose,
 }: MonthSheetProps) {
-  const { t } = useTranslation();
   const { formatMonthTitle, formatShortMonthName } = useFormatter();
-  const [year, setYear] = useState(Number(value.slice(0, 4)));
+  const [year, setYear] = useState(getYear(value));
 
   function selectMonth(month: Month) {
     onClose();
@@ -41,25 +41,12 @@ export function MonthSheet({
 
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          icon="chevron-left"
-          variant="plain"
-          label={t('common.month.previousYear')}
-          disabled={`${year}-01` <= minMonth}
-          onPress={() => setYear(year - 1)}
-        />
-        <Text variant="section" aria-live="polite">
-          {year}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          variant="plain"
-          label={t('common.month.nextYear')}
-          disabled={`${year}-12` >= maxMonth}
-          onPress={() => setYear(year + 1)}
-        />
-      </View>
+      <YearSelector
+        year={year}
+        minYear={getYear(minMonth)}
+        maxYear={getYear(maxMonth)}
+        onChange={setYear}
+      />
       <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
         {listMonths(`${year}-01`, `${year}-12`).map((month) => {
           const isSelected = month === value;

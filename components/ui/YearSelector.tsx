@@ -1,10 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { IconButton } from '~/components/ui/IconButton';
+import { Text } from '~/components/ui/Text';
 
-export function YearSelector({ year, onChange }: { year: number; onChange(year: number): void }) {
+interface YearSelectorProps {
+  year: number;
+  minYear?: number;
+  maxYear?: number;
+  onChange(year: number): void;
+}
+
+export function YearSelector({
+  year,
+  minYear = 2000,
+  maxYear = 2099,
+  onChange,
+}: YearSelectorProps) {
   const { t } = useTranslation();
   return (
     <View className="-mx-2.5 flex-row items-center justify-between">
@@ -12,6 +24,7 @@ export function YearSelector({ year, onChange }: { year: number; onChange(year: 
         icon="chevron-left"
         variant="plain"
         label={t('common.month.previousYear')}
+        disabled={year <= minYear}
         onPress={() => onChange(year - 1)}
       />
       <Text weight="semibold" aria-live="polite">
@@ -21,6 +34,7 @@ export function YearSelector({ year, onChange }: { year: number; onChange(year: 
         icon="chevron-right"
         variant="plain"
         label={t('common.month.nextYear')}
+        disabled={year >= maxYear}
         onPress={() => onChange(year + 1)}
       />
     </View>

@@ -15,5 +15,5 @@ export interface ChoiceProps<Value extends OptionValue> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }

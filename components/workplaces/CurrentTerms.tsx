@@ -20,16 +20,14 @@ export function CurrentTerms({ workplace }: { workplace: WorkplaceWithTerms }) {
 
   return (
     <>
-      <Card
-        tone={workplace.archived ? 'surface' : 'primary'}
-        className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="label" color="textMuted">
+      <Card tone={workplace.archived ? 'surface' : 'primary'}>
+        <View className="flex-row items-center justify-between gap-3">
+          <Text variant="label" color="textMuted" className="shrink">
             {t(`workplaces.rateLabels.${terms.payType}`)}
           </Text>
-          <Amount cents={terms.rateCents} />
+          <WorkplaceTile workplace={workplace} size={36} />
         </View>
-        <WorkplaceTile workplace={workplace} size={44} />
+        <Amount cents={terms.rateCents} />
       </Card>
       <ListGroup>
         {specialRates.map(

@@ -1,3 +1,4 @@
+import { findOpenShift } from '~/database/queries/detectionShifts';
 import { deleteShifts } from '~/database/queries/shifts';
 import { captureShifts, restoreShifts } from '~/database/queries/shiftSnapshot';
 import {
@@ -19,10 +20,15 @@ import { assertCanActivateWorkplace } from '~/services/workplaces/guards';
 export function archiveWorkplace(context: DatabaseContext, id: string, lastMonth: Month): Undo {
   const { database, now } = context;
   const { terms, archived, archivedByDowngrade } = getWorkplace(database, id);
-  const upcomingShifts = captureShifts(database, listUpcomingShiftIds(database, id, now));
+  const upcomingIds = listUpcomingShiftIds(database, id, now);
+  const openShift = findOpenShift(database, id);
+  const snapshot = captureShifts(
+    database,
+    openShift ? [...upcomingIds, openShift.id] : upcomingIds
+  );
 
   resetDetection(context, id);
-  deleteShifts(database, upcomingShifts.shiftIds);
+  deleteShifts(database, upcomingIds);
   replaceTerms(database, id, endTerms(terms, lastMonth));
   updateWorkplaceRow(database, id, { archived: true, archivedByDowngrade: false });
 
@@ -30,7 +36,7 @@ export function archiveWorkplace(context: DatabaseContext, id: string, lastMonth
     if (!archived) assertCanActivateWorkplace(undoContext);
     updateWorkplaceRow(database, id, { archived, archivedByDowngrade });
     replaceTerms(database, id, terms);
-    restoreShifts(database, upcomingShifts);
+    restoreShifts(database, snapshot);
   };
 }
 

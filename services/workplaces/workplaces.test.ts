@@ -224,6 +224,15 @@ describe('archiving', () => {
     expect(findShift(context.database, upcomingShift.id)).toBeUndefined();
   });
 
+  test('undo withdraws the question about an open shift', () => {
+    const workplace = insertWorkplace(context);
+    const shift = insertShift(context, workplace, '2026-10-21 07:00', null);
+
+    archiveWorkplace(context, workplace.id, '2026-10')(context);
+
+    expect(getShift(context.database, shift.id).reviewReason).toBeNull();
+  });
+
   test('undo restores the workplace and its planned shifts', () => {
     const workplace = insertWorkplace(context);
     const shift = insertShift(context, workplace, '2026-10-22 07:00', '2026-10-22 19:00', {

@@ -72,6 +72,19 @@ test('a raise from a chosen month appears in the history', async () => {
   expect(screen.getByRole('button', { name: 'In Jun 2026' })).toHaveTextContent(/1,500 per shift/);
 });
 
+test('deleting a period of the history can be undone from the toast', async () => {
+  const { database } = await openWorkplace({
+    terms: [{ validFromMonth: '2026-06' }, { validFromMonth: '2026-08' }],
+  });
+  await pressControl('Since Aug 2026');
+  await pressControl('Delete these terms');
+  expect(listWorkplaces(database)[0].terms).toHaveLength(1);
+
+  await pressControl('Undo');
+
+  expect(screen.getByText('Since Aug 2026')).toBeOnTheScreen();
+});
+
 test('archiving asks for the last month and makes the workplace read-only', async () => {
   const { database } = await openWorkplace();
   await pressControl('Archive workplace');
