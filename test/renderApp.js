@@ -1,7 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { PlatformContext } from '~/contexts/PlatformContext';
-import { updateProfile } from '~/database/queries/profile';
 import { openAccountStore } from '~/services/accountStore';
 import { createDatabaseContext } from '~/services/databaseContext';
 import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
@@ -16,7 +15,6 @@ async function signIn(adapters, plan) {
   await adapters.tokenStore.set('test-token');
   const store = await openAccountStore(adapters, ACCOUNT_ID);
   setTestPlan(createDatabaseContext(store.database, adapters), plan);
-  updateProfile(store.database, { onboardedAt: adapters.clock.now() });
   return store;
 }
 
@@ -38,7 +36,7 @@ export async function launchApp(adapters, path = '/') {
 }
 
 /**
- * Launches the app for an onboarded account with `plan`, or signed out when `plan` is null.
+ * Launches the app for an account with `plan`, or signed out when `plan` is null.
  * `seed(context, adapters)` runs first. Other options go to `createTestAdapters`.
  */
 export async function renderApp({ path, plan = 'pro', language = 'en', seed, ...options } = {}) {

@@ -1,4 +1,3 @@
-import { updateProfile } from '~/database/queries/profile';
 import { saveDatabases } from '~/dev/browser/databasePersistence';
 import { signInTestAccount, type TestPlan } from '~/dev/browser/testAccount';
 import type { FakeAdapters } from '~/dev/fakeAdapters';
@@ -9,7 +8,7 @@ const STORAGE_KEY = 'simulator.pendingScenario';
 
 /** A state for the app to start in. */
 export interface Scenario {
-  /** Signs in to a new account with this plan, onboarded and with all permissions. */
+  /** Signs in to a new account with this plan and all permissions. */
   plan?: TestPlan;
   data?: SampleDataName;
   /** An ISO 8601 instant. The clock runs on from it. */
@@ -37,7 +36,6 @@ export async function applyPendingScenario(adapters: FakeAdapters): Promise<void
 
   adapters.geofencing.setState({ permission: 'always', insideWorkplaceIds: [] });
   adapters.notifier.setState({ hasPermission: true });
-  updateProfile(store.database, { onboardedAt: adapters.clock.now() });
   if (data) {
     await loadSampleData(adapters, store, data);
   }

@@ -1,4 +1,3 @@
-import { updateProfile } from '~/database/queries/profile';
 import { saveShifts } from '~/database/queries/shifts';
 import { insertMoneyRecords } from '~/dev/sampleData/sampleMoney';
 import { insertProcedures } from '~/dev/sampleData/sampleProcedures';
@@ -46,7 +45,6 @@ export function insertHistory(context: DatabaseContext, yearCount: number, seed 
   const getShiftDate = (index: number) =>
     addDaysToDate(context.today, -2 - Math.floor((index * 365.25) / SHIFTS_PER_YEAR));
 
-  updateProfile(context.database, { onboardedAt: context.now });
   insertWorkplaces(context.database, WORKPLACES, getMonthOfDate(getShiftDate(shiftCount - 1)));
   const shiftsData = Array.from({ length: shiftCount }, (_, index) => {
     const { id } = pickItem(WORKPLACES, nextInteger);

@@ -72,7 +72,7 @@ function insertYearOfWork(context: DatabaseContext, workplaces: SampleWorkplace[
     toDate: getDateInMonth(addMonthsToMonth(currentMonth, FUTURE_MONTH_COUNT), 31),
   };
 
-  updateProfile(context.database, { dependents: 1, onboardedAt: context.now });
+  updateProfile(context.database, { dependents: 1 });
   insertWorkplaces(context.database, workplaces, firstMonth);
   insertPayItems(context, firstMonth);
   const workedShifts = workplaces
