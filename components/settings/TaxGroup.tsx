@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ListGroup, ListRow, Stepper } from '~/components/ui';
+import { Icon, ListGroup, ListRow, Stepper, Text } from '~/components/ui';
 import { updateProfile } from '~/database/queries/profile';
 import { MAX_DEPENDENT_COUNT } from '~/domain/limits';
 import { useProfile } from '~/hooks/account/useProfile';
@@ -17,21 +18,21 @@ export function TaxGroup() {
 
   return (
     <ListGroup title={t('settings.groups.tax')}>
-      <ListRow
-        icon="account-child-outline"
-        title={t('settings.dependents')}
-        trailing={
-          <Stepper
-            label={t('settings.dependents')}
-            value={profile.dependents}
-            min={0}
-            max={MAX_DEPENDENT_COUNT}
-            onChange={(dependents) =>
-              commit(({ database }) => updateProfile(database, { dependents }))
-            }
-          />
-        }
-      />
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-2">
+        <View className="min-h-[36px] grow flex-row items-center gap-3">
+          <Icon name="account-child-outline" color="primaryText" />
+          <Text>{t('settings.dependents')}</Text>
+        </View>
+        <Stepper
+          label={t('settings.dependents')}
+          value={profile.dependents}
+          min={0}
+          max={MAX_DEPENDENT_COUNT}
+          onChange={(dependents) =>
+            commit(({ database }) => updateProfile(database, { dependents }))
+          }
+        />
+      </View>
       <ListRow
         icon="table-clock"
         title={t('settings.taxTable')}

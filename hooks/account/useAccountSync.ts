@@ -13,6 +13,7 @@ import { useIsOnline } from '~/hooks/useIsOnline';
 import type { ReferralOutcome } from '~/services/account/referrals';
 import { type AccountSyncResult, syncAccount } from '~/services/account/syncAccount';
 import { formatRequestError } from '~/utils/formatRequestError';
+import { formatWorkplaceList } from '~/utils/formatWorkplaceList';
 
 function useShowSyncResult() {
   const { t } = useTranslation();
@@ -36,10 +37,9 @@ function useShowSyncResult() {
   }
 
   async function showDowngrade(workplaces: Workplace[]) {
-    const names = workplaces.map((workplace) => workplace.name).join(', ');
     const isConfirmed = await confirm({
       title: t('plans.downgrade.title'),
-      message: t('plans.downgrade.message', { names }),
+      message: t('plans.downgrade.message', { names: formatWorkplaceList(workplaces) }),
       confirmLabel: t('plans.downgrade.seePlans'),
       cancelLabel,
     });

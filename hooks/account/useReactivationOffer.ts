@@ -10,6 +10,7 @@ import {
   reactivateWorkplaces,
 } from '~/services/account/reactivateWorkplaces';
 import { createDatabaseContext } from '~/services/databaseContext';
+import { formatWorkplaceList } from '~/utils/formatWorkplaceList';
 
 /** Offers the workplaces that a downgrade archived when Pro access returns, from any source. */
 export function useReactivationOffer(): void {
@@ -23,10 +24,9 @@ export function useReactivationOffer(): void {
   const offerReactivation = useEffectEvent(async () => {
     const workplaces = listReactivatableWorkplaces(createDatabaseContext(database, adapters));
     if (workplaces.length === 0) return;
-    const names = workplaces.map((workplace) => workplace.name).join(', ');
     const isConfirmed = await confirm({
       title: t('plans.reactivation.title'),
-      message: t('plans.reactivation.message', { names }),
+      message: t('plans.reactivation.message', { names: formatWorkplaceList(workplaces) }),
       confirmLabel: t('plans.reactivation.confirm'),
       cancelLabel: t('plans.reactivation.decline'),
     });

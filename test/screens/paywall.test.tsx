@@ -97,7 +97,7 @@ test('an expiry says where detection stopped, and an upgrade offers to reactivat
   adapters.clock.advance(365 * DAY_MS);
 
   act(() => adapters.device.enterForeground());
-  expect(await screen.findByText(/Detection stopped .*: Hospital Municipal\./)).toBeOnTheScreen();
+  expect(await screen.findByText(/Detection stopped at:\s+• Hospital Municipal/)).toBeOnTheScreen();
   expect(adapters.geofencing.getState().regions).toHaveLength(1);
   await pressControl('See plans');
   await flushUpdates();
