@@ -46,9 +46,9 @@ test.each([
 });
 
 test.each([
-  ['granted', GRANTED, 1],
-  ['denied', DENIED, 0],
-])('with the foreground permission %s, background requests match', async (_, foreground, count) => {
+  ['requests', GRANTED, 1],
+  ['skips', DENIED, 0],
+])('requestAccess %s the background permission after %j', async (_, foreground, count) => {
   setPermissions(foreground, UNDETERMINED);
 
   await geofencing.requestAccess();

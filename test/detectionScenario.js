@@ -1,7 +1,7 @@
 import { listShifts } from '~/database/queries/shifts';
 import * as schema from '~/database/schema';
-import { toLocalDateTime } from '~/domain/timeZones';
 import { sumBalances } from '~/domain/ledger/monthBalance';
+import { toLocalDateTime } from '~/domain/timeZones';
 import { commitChange } from '~/services/commitChange';
 import { createDatabaseContext } from '~/services/databaseContext';
 import { answerReview } from '~/services/detection/answerReview';

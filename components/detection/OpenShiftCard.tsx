@@ -10,6 +10,7 @@ import type { Workplace } from '~/domain/workplaces/workplace';
 import { useOpenShiftActions } from '~/hooks/detection/useOpenShiftActions';
 import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useGoBack } from '~/hooks/useGoBack';
 
 function StartCaption({ shift, workplace }: OpenShiftCardProps) {
   const { t } = useTranslation();
@@ -32,9 +33,15 @@ interface OpenShiftCardProps {
 export function OpenShiftCard({ shift, workplace }: OpenShiftCardProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const goBack = useGoBack();
   const { closeNow } = useOpenShiftActions();
   const detailPath = `/shifts/${shift.id}` as const;
   const isOnDetail = usePathname() === detailPath;
+
+  function closeShift() {
+    const isShiftRemoved = closeNow(shift.id);
+    if (isShiftRemoved && isOnDetail) goBack();
+  }
 
   return (
     <Card tone="inverse">
@@ -42,7 +49,7 @@ export function OpenShiftCard({ shift, workplace }: OpenShiftCardProps) {
         role={isOnDetail ? undefined : 'button'}
         disabled={isOnDetail}
         onPress={() => router.push(detailPath)}
-        className="-mt-3 min-h-[44px] flex-row items-center gap-2 active:opacity-70">
+        className="-mt-3 min-h-[44px] flex-row items-center gap-2 pb-1.5 pt-2.5 active:opacity-70">
         <View className="h-2.5 w-2.5 rounded-full bg-successFill" />
         <Text
           variant="label"
@@ -63,11 +70,7 @@ export function OpenShiftCard({ shift, workplace }: OpenShiftCardProps) {
           <ElapsedTimer start={shift.start} />
           <StartCaption shift={shift} workplace={workplace} />
         </View>
-        <Button
-          label={t('detection.openShift.closeNow')}
-          onPress={() => closeNow(shift.id)}
-          className="grow"
-        />
+        <Button label={t('detection.openShift.closeNow')} onPress={closeShift} className="grow" />
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { Workplace } from '~/domain/workplaces/workplace';
 import type { Coordinate, LocationAccess } from '~/types/geofencing';
 
 type LocationProblem = 'serviceOff' | 'permission' | 'approximate';
-export type DetectionStatus = 'active' | 'unused' | LocationProblem;
+type DetectionStatus = 'active' | 'unused' | LocationProblem;
 
 export function isMonitored<Row extends Workplace>(workplace: Row): workplace is Row & Coordinate {
   return workplace.detectionEnabled && !workplace.archived && workplace.lat !== null;

@@ -20,7 +20,7 @@ import type { ShiftData } from '~/domain/shifts/shift';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 
 /** The last two kinds follow from the time alone, so they are not stored. */
-export type ReviewKind = ReviewReason | 'openTooLong' | 'missedPlannedShift';
+type ReviewKind = ReviewReason | 'openTooLong' | 'missedPlannedShift';
 
 export type ReviewAnswer =
   | 'confirm'

@@ -22,13 +22,15 @@ export function useOpenShiftActions() {
     return hasStarted;
   }
 
-  function closeNow(shiftId: string) {
+  /** Returns whether `shiftId` ceased to exist. */
+  function closeNow(shiftId: string): boolean {
     const closed = commit((context) => closeShiftNow(context, shiftId))?.result;
-    if (!closed) return;
+    if (!closed) return false;
     showToast({
       message: t(`detection.openShift.closeResult.${closed.result}`),
       onUndo: () => commit(closed.undo),
     });
+    return closed.isShiftRemoved;
   }
 
   return { startNow, closeNow };

@@ -24,16 +24,19 @@ function closeOpenShift(context: DatabaseContext, shiftId: string, event: Detect
   return { change, undo };
 }
 
-export interface CloseNowResult {
+interface CloseNowResult {
   result: 'closed' | 'needsReview' | 'cancelled';
+  /** True when the shift was deleted, or replaced by a planned shift that it covers. */
+  isShiftRemoved: boolean;
   undo: Undo;
 }
 
 export function closeShiftNow(context: DatabaseContext, shiftId: string): CloseNowResult {
   const { change, undo } = closeOpenShift(context, shiftId, { type: 'closeNow', at: context.now });
-  if (change.outcome?.kind === 'discarded') return { result: 'cancelled', undo };
+  const isShiftRemoved = change.removal !== undefined;
+  if (change.outcome?.kind === 'discarded') return { result: 'cancelled', isShiftRemoved, undo };
   const needsReview = change.savedShifts.some((shift) => shift.reviewReason !== null);
-  return { result: needsReview ? 'needsReview' : 'closed', undo };
+  return { result: needsReview ? 'needsReview' : 'closed', isShiftRemoved, undo };
 }
 
 /** Closes an open shift at an end that the user chose, taking the planned shifts it covers. */

@@ -1,5 +1,5 @@
-import { closeAccountStore, openActiveAccountStore } from '~/services/accountStore';
 import { listShifts } from '~/database/queries/shifts';
+import { closeAccountStore, openActiveAccountStore } from '~/services/accountStore';
 import { handleGeofenceEvent } from '~/services/detection/handleGeofenceEvent';
 import { createScenario, HOURLY_TERMS } from '~/test/detectionScenario';
 

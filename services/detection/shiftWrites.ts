@@ -1,8 +1,8 @@
 import { moveLinkedPayment } from '~/database/queries/payments';
 import { updateProcedureDates } from '~/database/queries/procedures';
 import { listPaidShiftIds, moveAttachments } from '~/database/queries/shiftAttachments';
-import { captureShifts, restoreShifts } from '~/database/queries/shiftSnapshot';
 import { deleteShifts, saveShifts } from '~/database/queries/shifts';
+import { captureShifts, restoreShifts } from '~/database/queries/shiftSnapshot';
 import { payments } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import { upsertRows } from '~/database/upsertRows';

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listOpenShifts } from '~/database/queries/shifts';
-import { OpenShiftCard } from '~/components/detection/OpenShiftCard';
 import { insertShift, insertWorkplace } from '~/test/factories';
+import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 jest.mock('~/components/detection/OpenShiftCard', () => ({
@@ -26,11 +26,6 @@ const renderOpenShift = () =>
     shift: ['2026-10-21 06:56', null, { source: 'geofence' }],
   });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
 describe('the open shift card', () => {
   test('appears on arrival', async () => {
     const { adapters } = await renderWithWorkplace();
@@ -41,6 +36,8 @@ describe('the open shift card', () => {
   test('ticks without re-rendering the card', async () => {
     const { adapters } = await renderOpenShift();
     expect(await screen.findByText('07:46:00')).toBeOnTheScreen();
+    const { OpenShiftCard } = jest.requireMock('~/components/detection/OpenShiftCard');
+    expect(OpenShiftCard).toHaveBeenCalled();
     OpenShiftCard.mockClear();
 
     adapters.clock.advance(12_000);
@@ -52,16 +49,28 @@ describe('the open shift card', () => {
 
   test('Close now closes the shift, and undo reopens it', async () => {
     const { database } = await renderOpenShift();
-    await pressButton('Close now');
+    await pressControl('Close now');
     expect(listOpenShifts(database)).toEqual([]);
 
-    await pressButton('Undo');
+    await pressControl('Undo');
     expect(screen.getByText('On shift · UPA Vila Mariana')).toBeOnTheScreen();
+  });
+
+  test('leaves the detail screen when Close now cancels its shift', async () => {
+    const { getPathname } = await renderWithWorkplace({
+      access: { insideWorkplaceIds: ['upa'] },
+      shift: ['2026-10-21 14:42', null],
+    });
+    await pressControl(/^On shift/);
+    expect(getPathname()).toMatch(/^\/shifts\//);
+
+    await pressControl('Close now');
+    expect(getPathname()).toBe('/');
   });
 
   test('stays closed after the next foreground replays the enter', async () => {
     const { adapters, database } = await renderOpenShift();
-    await pressButton('Close now');
+    await pressControl('Close now');
     act(() => adapters.device.enterForeground());
     await flushUpdates();
     expect(listOpenShifts(database)).toEqual([]);
@@ -72,7 +81,7 @@ test('Start now opens the next planned shift', async () => {
   const shift = ['2026-10-21 15:00', '2026-10-21 21:00', { status: 'planned' }];
   await renderWithWorkplace({ shift });
 
-  await pressButton('Start now');
+  await pressControl('Start now');
 
   expect(screen.getByText('Started at 14:42')).toBeOnTheScreen();
 });
@@ -81,7 +90,7 @@ test('the review banner counts the cases and opens them', async () => {
   const shift = ['2026-10-20 07:00', '2026-10-20 19:00', { status: 'planned' }];
   const { getPathname } = await renderWithWorkplace({ shift });
 
-  await pressButton(/1 shift to review/);
+  await pressControl(/1 shift to review/);
 
   expect(getPathname()).toBe('/review');
 });
@@ -89,7 +98,7 @@ test('the review banner counts the cases and opens them', async () => {
 describe('the location banner', () => {
   test('requests the permission, then disappears and detection starts', async () => {
     const { adapters } = await renderWithWorkplace({ access: { permission: 'whenInUse' } });
-    await pressButton(/Allow location$/);
+    await pressControl(/Allow location$/);
     expect(screen.queryByText('Automatic detection is paused')).toBeNull();
     expect(adapters.geofencing.getState().regions).toHaveLength(1);
   });
@@ -99,13 +108,13 @@ describe('the location banner', () => {
     ['Location is approximate', { isPrecise: false }],
   ])('"%s" opens the settings of the app', async (title, access) => {
     const { adapters } = await renderWithWorkplace({ access });
-    await pressButton(new RegExp(title));
+    await pressControl(new RegExp(title));
     expect(adapters.device.getState().settingsOpenCount).toBe(1);
   });
 
   test('"Location is off" opens the location settings, and goes once it is on', async () => {
     const { adapters } = await renderWithWorkplace({ access: { isServiceEnabled: false } });
-    await pressButton(/Location is off/);
+    await pressControl(/Location is off/);
     expect(adapters.geofencing.getState().serviceSettingsOpenCount).toBe(1);
 
     adapters.geofencing.setState({ isServiceEnabled: true });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listShifts } from '~/database/queries/shifts';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { flushUpdates, renderApp } from '~/test/renderApp';
+import { pressControl } from '~/test/pressControl';
+import { renderApp } from '~/test/renderApp';
 
 const SHORT_VISIT = [
   '2026-10-18 16:05',
@@ -28,16 +29,11 @@ async function renderReview(shifts, options) {
   return { ...app, getShifts: () => listShifts(app.database, '2026-10-01', '2026-10-31') };
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
 test('with nothing to review, the screen says so and leads to Home', async () => {
   const { getPathname } = await renderReview([]);
   expect(await screen.findByText('All reviewed')).toBeOnTheScreen();
 
-  await pressButton('Back to Home');
+  await pressControl('Back to Home');
 
   expect(getPathname()).toBe('/');
 });
@@ -53,11 +49,11 @@ test('a card shows the visit, its amount and that it is not counted', async () =
 test('one tap answers a card, and undo brings it back', async () => {
   const { getShifts } = await renderReview([SHORT_VISIT]);
 
-  await pressButton('Discard');
+  await pressControl('Discard');
   expect(getShifts()).toEqual([]);
   expect(screen.getByText('All reviewed')).toBeOnTheScreen();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
   expect(screen.getByText(/^A visit of 26 min/)).toBeOnTheScreen();
 });
 
@@ -65,9 +61,9 @@ test('discarding a shift with notes asks first', async () => {
   const [start, end, fields] = SHORT_VISIT;
   const { getShifts } = await renderReview([[start, end, { ...fields, notes: 'Bed 4' }]]);
 
-  await pressButton('Discard');
+  await pressControl('Discard');
   expect(screen.getByText('Its notes and procedures will be deleted too.')).toBeOnTheScreen();
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(getShifts()).toHaveLength(1);
 });
@@ -78,7 +74,7 @@ test('a 24 h stay offers the split with the extra amount, in Portuguese', async 
     await screen.findByText('Você ficou 24 h 22 min aqui. Foram 2 plantões? São R$ 1.600 a mais.')
   ).toBeOnTheScreen();
 
-  await pressButton('Dividir em 2');
+  await pressControl('Dividir em 2');
 
   expect(getShifts().map((shift) => shift.amountCents)).toEqual([160_000, 160_000]);
 });
@@ -86,7 +82,7 @@ test('a 24 h stay offers the split with the extra amount, in Portuguese', async 
 test('the suggested end is named on its button', async () => {
   const { getShifts } = await renderReview([LONG_STAY]);
 
-  await pressButton('Ended at 18:52');
+  await pressControl('Ended at 18:52');
 
   expect(getShifts()).toMatchObject([{ countedMinutes: 720, reviewReason: null }]);
 });
@@ -94,7 +90,7 @@ test('the suggested end is named on its button', async () => {
 test('"Other time" opens the shift form', async () => {
   const { getPathname, seeded } = await renderReview([LONG_STAY]);
 
-  await pressButton('Other time');
+  await pressControl('Other time');
 
   expect(getPathname()).toBe(`/shifts/${seeded[0].id}/edit`);
 });
@@ -103,7 +99,7 @@ test('several missed shifts are marked as worked in one tap', async () => {
   const { getShifts } = await renderReview([planDay('2026-10-19'), planDay('2026-10-20')]);
   expect(await screen.findByText('Confirming them adds R$ 3,000.')).toBeOnTheScreen();
 
-  await pressButton('I worked them all');
+  await pressControl('I worked them all');
 
   expect(getShifts().map((shift) => shift.status)).toEqual(['closed', 'closed']);
 });
@@ -114,7 +110,7 @@ test('a failed answer shows an error and keeps the card', async () => {
     if (sql.startsWith('insert')) throw new Error('disk I/O error');
   });
 
-  await pressButton('It was a shift');
+  await pressControl('It was a shift');
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByText(/^A visit of 26 min/)).toBeOnTheScreen();
