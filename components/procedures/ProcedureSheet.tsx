@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { ProcedureNameField } from '~/components/procedures/ProcedureNameField';
 import { procedureSchema } from '~/components/procedures/procedureSchema';
 import { Button, Note, SelectField, Sheet, Stepper, Text, TextField } from '~/components/ui';
-import { useDialog } from '~/contexts/DialogContext';
 import {
   MAX_PROCEDURE_QUANTITY,
   PROCEDURE_CATEGORIES,
   type ProcedureInput,
 } from '~/domain/procedures/procedure';
+import { useConfirmDiscard } from '~/hooks/useConfirmDiscard';
 import { formatProcedureCategory } from '~/utils/formatProcedureCategory';
 
 const EMPTY_PROCEDURE: ProcedureInput = { name: '', category: 'other', quantity: 1, notes: '' };
@@ -27,7 +27,7 @@ interface ProcedureSheetProps {
 
 export function ProcedureSheet({ procedure, onSave, onDelete, onClose }: ProcedureSheetProps) {
   const { t } = useTranslation();
-  const { confirm } = useDialog();
+  const confirmDiscard = useConfirmDiscard();
   const defaultValues = procedure ?? EMPTY_PROCEDURE;
   const form = useForm({ resolver: zodResolver(procedureSchema), defaultValues });
   const { isDirty, isSubmitting } = form.formState;
@@ -39,13 +39,7 @@ export function ProcedureSheet({ procedure, onSave, onDelete, onClose }: Procedu
   async function requestClose() {
     if (!isDirty) return onClose();
     setIsConfirmingDiscard(true);
-    const shouldDiscard = await confirm({
-      title: t('common.unsavedChanges.title'),
-      message: t('common.unsavedChanges.message'),
-      confirmLabel: t('common.unsavedChanges.discard'),
-      cancelLabel: t('common.unsavedChanges.keepEditing'),
-      isDestructive: true,
-    });
+    const shouldDiscard = await confirmDiscard();
     if (shouldDiscard) onClose();
     else setIsConfirmingDiscard(false);
   }
