@@ -27,7 +27,7 @@ export function CalendarLegend({ hasHoliday }: { hasHoliday: boolean }) {
       {hasHoliday && (
         <LegendItem
           label={t('calendar.legend.holiday')}
-          markerClass="h-3.5 w-3.5 border border-primary bg-primaryTint"
+          markerClass="h-2.5 w-2.5 border border-primary"
         />
       )}
     </View>

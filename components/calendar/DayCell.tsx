@@ -49,7 +49,7 @@ export const DayCell = memo(function DayCell({
       onLongPress={() => onLongPress(date)}
       className={`min-h-[72px] flex-1 items-center gap-0.5 rounded-control px-px pb-0.5 active:opacity-50 ${isSelected ? 'bg-track' : ''}`}>
       <View
-        className={`h-[28px] min-w-[28px] items-center justify-center rounded-full ${isToday ? 'bg-primary' : holiday ? 'border border-primary bg-primaryTint' : ''}`}>
+        className={`h-[28px] min-w-[28px] items-center justify-center rounded-full ${isToday ? 'bg-primary' : holiday ? 'border border-primary' : ''}`}>
         <Text
           variant="label"
           weight={isToday || holiday ? 'bold' : 'medium'}

@@ -23,7 +23,7 @@ export function MonthGrid({ weeks, selectedDate, onDayPress, onDayLongPress }: M
 
   return (
     <View>
-      <View aria-hidden className={`${rowClass} py-1.5`}>
+      <View aria-hidden className={`${rowClass} py-1`}>
         {WEEKDAYS.map((weekday) => (
           <Text
             key={weekday}

@@ -17,7 +17,7 @@ function Total({ label, amountCents, shifts }: TotalProps) {
   const { t } = useTranslation();
   const { formatCompactAmount, formatDuration } = useFormatter();
   return (
-    <View accessible className="grow basis-[110px]">
+    <View accessible className="max-w-full grow">
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

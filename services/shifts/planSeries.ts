@@ -90,7 +90,8 @@ function splitSeries(
   const savedShifts = occurrences.flatMap((occurrence) => {
     if (getSplitCount(occurrence, workplace) < 2) return occurrence;
     return splitIntoWindows(occurrence, workplace, context.createId).map((part, index) => {
-      const partRecurrence = (recurrences[index] ??= createPartRecurrence(occurrence, part));
+      const partRecurrence = recurrences[index] ?? createPartRecurrence(occurrence, part);
+      recurrences[index] = partRecurrence;
       return { ...part, seriesId: partRecurrence.id, detachedFromSeries: false };
     });
   });

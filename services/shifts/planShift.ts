@@ -1,5 +1,5 @@
-import { getWorkplace } from '~/database/queries/workplaces';
 import { getShift } from '~/database/queries/shifts';
+import { getWorkplace } from '~/database/queries/workplaces';
 import { applySetEnd } from '~/domain/detection/departure';
 import { getSplitCount, splitIntoWindows } from '~/domain/detection/split';
 import { fillContractHours } from '~/domain/shifts/contractHours';

@@ -114,7 +114,7 @@ describe('the shift form', () => {
       const other = insertWorkplace(context, { name: 'Santa Casa', createdAt: context.now });
       insertShift(context, other, '2026-10-05 13:00', '2026-10-05 19:00');
     });
-    expect(screen.getByText(/Santa Casa · 5 Oct · 13:00 – 19:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/5 Oct · 13:00 – 19:00 · Santa Casa/)).toBeOnTheScreen();
     await pressControl('Save shift');
     expect(listAllShifts(app)).toHaveLength(2);
   });
@@ -166,6 +166,20 @@ describe('the shift detail', () => {
     const { context } = await renderShift('/shifts/a', { shift: { status: 'planned' } });
     await pressControl('I worked it');
     expect(getBalance(context, 'upa', '2026-10').expectedCents).toBe(150_000);
+  });
+
+  test('sends a past planned shift to review when a worked shift repeats it', async () => {
+    await renderApp({
+      path: '/shifts/a',
+      now: NOW,
+      seed: (context) => {
+        const times = [insertWorkplace(context), '2026-10-05 07:00', '2026-10-05 19:00'];
+        insertShift(context, ...times, { id: 'a', status: 'planned' });
+        insertShift(context, ...times);
+      },
+    });
+    expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'I worked it' })).toBeNull();
   });
 
   test('counts nothing for a handed-over shift', async () => {

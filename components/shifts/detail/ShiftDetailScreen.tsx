@@ -47,7 +47,10 @@ export function ShiftDetailScreen({ shiftId }: { shiftId: string }) {
       )}
       <ShiftStatus detail={detail} />
       <ShiftFacts detail={detail} />
-      <ShiftProcedures shiftId={shiftId} isReadOnly={isReadOnly} />
+      <ShiftProcedures
+        shiftId={shiftId}
+        isReadOnly={isReadOnly || detail.shift.transferredTo !== null}
+      />
       {!isReadOnly && <ShiftActions detail={detail} onDeleted={leaveScreen} />}
       <EstimateDisclaimer />
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ShiftForm } from '~/components/shifts/form/shiftFormValues';
-import { Button, ChipGroup, DateField, Field, type IconName, TimeField } from '~/components/ui';
+import { Button, ChipGroup, DateField, Field, TimeField } from '~/components/ui';
 import {
   getEndDayOffset,
   createSchedule,
@@ -12,11 +12,6 @@ import {
   TIME_PRESETS,
   updateSchedule,
 } from '~/domain/shifts/schedule';
-
-const PRESET_ICONS: Partial<Record<string, IconName>> = {
-  day: 'white-balance-sunny',
-  night: 'weather-night',
-};
 
 interface ScheduleFieldsProps {
   form: ShiftForm;
@@ -69,9 +64,7 @@ export function ScheduleFields({
             options={TIME_PRESETS.map(({ key }) => ({
               value: key,
               label: t(`shifts.presets.${key}`),
-              icon: PRESET_ICONS[key],
             }))}
-            isScrollable
             value={selectedPreset?.key}
             onChange={selectPreset}
           />
