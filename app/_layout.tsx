@@ -1,5 +1,5 @@
-import { UiProviders } from '~/components/UiProviders';
 import { RootStack } from '~/components/account/RootStack';
+import { UiProviders } from '~/components/UiProviders';
 import { SessionProvider } from '~/contexts/SessionContext';
 
 export { ErrorScreen as ErrorBoundary } from '~/components/errors/ErrorScreen';

@@ -1,14 +1,9 @@
 import { createStateStore } from '~/dev/stateStore';
 import type { StateStorage } from '~/dev/stateStore';
+import type { ProductId } from '~/domain/account/entitlement';
 import { DAY_MS } from '~/domain/dates';
 import type { Instant } from '~/domain/dates';
-import type {
-  Billing,
-  EntitlementResult,
-  Product,
-  ProductId,
-  StoreEntitlement,
-} from '~/types/billing';
+import type { Billing, EntitlementResult, Product, StoreEntitlement } from '~/types/billing';
 import type { Clock } from '~/types/platform';
 
 const PRODUCTS: Product[] = [

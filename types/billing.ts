@@ -1,8 +1,6 @@
 import type { ProductId } from '~/domain/account/entitlement';
 import type { Instant } from '~/domain/dates';
 
-export type { ProductId };
-
 export interface Product {
   id: ProductId;
   /** The price as the store formats it. */

@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { Button, Sheet, TextField } from '~/components/ui';
 import { parseInviteCode } from '~/domain/account/codes';
 import { useReferralClaim } from '~/hooks/account/useReferrals';
-import { rejectValue } from '~/utils/formSchemas';
 import { formatRequestError } from '~/utils/formatRequestError';
+import { rejectValue } from '~/utils/formSchemas';
 
 const claimFormSchema = z.object({
   code: z

@@ -1,6 +1,6 @@
 import { findPurchase } from '~/database/queries/account';
-import { purchaseProduct, restorePurchase } from '~/services/account/purchases';
 import { readEntitlement } from '~/services/account/plan';
+import { purchaseProduct, restorePurchase } from '~/services/account/purchases';
 import { syncAccount } from '~/services/account/syncAccount';
 import type { AccountStore } from '~/services/accountStore';
 import { buildApiAccount } from '~/test/accountFactories';

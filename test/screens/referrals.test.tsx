@@ -10,7 +10,7 @@ import {
   respondWithSession,
 } from '~/test/createFakeApi';
 import { pressControl } from '~/test/pressControl';
-import { flushUpdates, renderApp } from '~/test/renderApp';
+import { renderApp } from '~/test/renderApp';
 
 const CLAIM_ROUTE = 'POST /referrals/claim';
 const INVITER = {
