@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/ui';
 
-export interface LegendEntry {
+interface LegendEntry {
   label: string;
   color: string;
   opacity?: number;

@@ -18,7 +18,6 @@ export const paymentFormSchema = z.object({
 });
 
 export type PaymentFormInput = z.input<typeof paymentFormSchema>;
-export type PaymentFormOutput = z.output<typeof paymentFormSchema>;
 
 export const UNANSWERED_REMAINDER = { remainderKind: 'owed', remainderAmount: '' } as const;
 

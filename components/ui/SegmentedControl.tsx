@@ -13,6 +13,8 @@ export function SegmentedControl<Value extends OptionValue>({
     <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-track">
       {options.map((option) => {
         const isSelected = option.value === value;
+        // Only labels that can wrap give up width, so that no word is broken.
+        const canWrap = option.label.includes(' ');
         return (
           <Pressable
             key={String(option.value)}
@@ -20,7 +22,7 @@ export function SegmentedControl<Value extends OptionValue>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-[44px] shrink grow p-[3px] active:opacity-70">
+            className={`min-h-[44px] grow p-[3px] active:opacity-70 ${canWrap ? 'shrink' : ''}`}>
             <View
               className={`grow justify-center rounded-[10px] border px-1.5 py-1 ${isSelected ? 'border-border bg-raised' : 'border-transparent'}`}>
               <Text
@@ -28,6 +30,8 @@ export function SegmentedControl<Value extends OptionValue>({
                 weight="medium"
                 color={isSelected ? 'text' : 'textMuted'}
                 maxFontSizeMultiplier={1.4}
+                numberOfLines={canWrap ? 2 : 1}
+                adjustsFontSizeToFit
                 className="text-center">
                 {option.label}
               </Text>

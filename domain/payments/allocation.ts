@@ -9,7 +9,7 @@ import {
 } from '~/domain/money';
 
 export const REMAINDER_KINDS = ['owed', 'withheld', 'writtenOff'] as const;
-export type RemainderKind = (typeof REMAINDER_KINDS)[number];
+type RemainderKind = (typeof REMAINDER_KINDS)[number];
 
 /** A month worked that a deposit can pay. */
 export interface PaymentTarget {

@@ -15,7 +15,7 @@ import {
 } from '~/domain/tax/rates';
 import type { IncomeBracket, IncomeTaxRules, TaxReduction, TaxTable } from '~/domain/tax/taxTable';
 
-export interface IncomeTaxInput {
+interface IncomeTaxInput {
   taxableIncomeCents: Cents;
   socialSecurityCents: Cents;
   dependentCount: number;

@@ -1,6 +1,6 @@
 import type { PayItem } from '~/domain/ledger/payItem';
 
-export type PayItemPreset = Pick<
+type PayItemPreset = Pick<
   PayItem,
   | 'kind'
   | 'taxation'

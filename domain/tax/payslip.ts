@@ -10,7 +10,7 @@ import type { ContributionScheme } from '~/domain/workplaces/payTerms';
 
 export type Taxation = PayItem['taxation'];
 
-export interface PayslipInput {
+interface PayslipInput {
   balance: MonthBalance;
   /** The part of the balance's shift amount that comes from extra shifts. */
   overtimeCents: Cents;

@@ -3,7 +3,7 @@ import { convertPercent, multiplyByRate, roundToCents } from '~/domain/tax/rates
 import type { Bracket, TaxTable } from '~/domain/tax/taxTable';
 import type { ContributionScheme } from '~/domain/workplaces/payTerms';
 
-export interface ContributionLine {
+interface ContributionLine {
   fromCents: Cents;
   toCents: Cents;
   ratePct: number;

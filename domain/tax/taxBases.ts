@@ -13,7 +13,7 @@ export type PayLine = Pick<
   | 'affectsIncomeTaxBase'
 >;
 
-export interface TaxBases {
+interface TaxBases {
   contributionBaseCents: Cents;
   taxableIncomeCents: Cents;
   alimonyCents: Cents;

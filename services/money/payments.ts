@@ -9,7 +9,7 @@ import { type Allocation, getSettledCents } from '~/domain/payments/allocation';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
 import { findRecord } from '~/services/money/records';
 
-export interface Deposit {
+interface Deposit {
   workplaceId: string;
   receivedOn: LocalDate;
   allocations: readonly Omit<Allocation, 'remainderCents'>[];

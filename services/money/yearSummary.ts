@@ -7,7 +7,7 @@ import type { Workplace } from '~/domain/workplaces/workplace';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { listBalances } from '~/services/ledger';
 
-export interface IncomeTotals {
+interface IncomeTotals {
   grossCents: Cents;
   withheldCents: Cents;
   netCents: Cents;
@@ -28,7 +28,7 @@ export interface WorkplaceYear {
   hourlyPayCents: Cents | null;
 }
 
-export interface YearSummary {
+interface YearSummary {
   income: IncomeTotals;
   payers: PayerIncome[];
   workplaces: WorkplaceYear[];

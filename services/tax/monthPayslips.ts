@@ -8,7 +8,7 @@ import { listBalances } from '~/services/ledger';
 import { listPayslips } from '~/services/tax/payslips';
 import { listTaxTables, readTaxTableDate } from '~/services/tax/taxTables';
 
-export interface MonthPayslips {
+interface MonthPayslips {
   /** The employee and public-post workplaces. An archived one is listed only while it has pay. */
   balances: MonthBalance[];
   payslips: Payslip[];

@@ -1,7 +1,11 @@
+import fc from 'fast-check';
+
 import { updateProfile } from '~/database/queries/profile';
+import { calculateWithholding } from '~/domain/withholding';
 import { getBalance, listBalances } from '~/services/ledger';
 import { readMonthPayslips } from '~/services/tax/monthPayslips';
 import { readEstimatedNetCents, readPayslip } from '~/services/tax/payslips';
+import { BUNDLED_TAX_TABLES } from '~/services/tax/taxTables';
 import { createTestContext } from '~/test/createTestStore';
 import { insertWorkplace } from '~/test/factories';
 import { insertDayShifts, insertPayItem, insertSalariedWorkplace } from '~/test/moneyFactories';
@@ -155,4 +159,40 @@ test.each([
   insertSalariedWorkplace(context, { rateCents: firstSalaryCents });
   insertSalariedWorkplace(context, secondTerms);
   expect(readMonthPayslips(context, '2026-10').ceilingExcessCents).toBe(expectedCents);
+});
+
+test('the payslip of an ordinary salary agrees with calculateWithholding', () => {
+  const scheme = fc.constantFrom(
+    { kind: 'general' },
+    { kind: 'federal', hasCeiling: false },
+    { kind: 'resident', ratePct: 20 },
+    FLAT_RATE
+  );
+  const months = fc.constantFrom(
+    ['2024-02', '2024-03'],
+    ['2025-04', '2025-05'],
+    ['2025-12', '2026-01']
+  );
+  const pay = fc.integer({ min: 1, max: 3_000_000 });
+  const property = fc.property(
+    scheme,
+    months,
+    pay,
+    (scheme, [workMonth, paymentMonth], payCents) => {
+      const terms = { validFromMonth: workMonth, rateCents: payCents, contributionScheme: scheme };
+      const bases = { contributionBaseCents: payCents, taxableIncomeCents: payCents };
+      const input = {
+        ...bases,
+        workMonth,
+        paymentMonth,
+        scheme,
+        dependentCount: 0,
+        alimonyCents: 0,
+      };
+      expect(readMonthPayslip(insertSalariedWorkplace(context, terms), workMonth)).toMatchObject(
+        calculateWithholding(input, BUNDLED_TAX_TABLES)
+      );
+    }
+  );
+  fc.assert(property, { seed: 1, numRuns: 40 });
 });

@@ -179,6 +179,7 @@ describe('mark paid', () => {
       },
     });
     await pressControl('Mark paid');
-    expect(app.getPathnameWithParams()).toBe('/payments/new?workplaceId=hsl&month=2026-10');
+    expect(app.getPathname()).toBe('/payments/new');
+    expect(app.getSearchParams()).toMatchObject({ workplaceId: 'hsl', month: '2026-10' });
   });
 });

@@ -1,5 +1,5 @@
-import { NotFoundScreen } from '~/components/NotFoundScreen';
 import { EditPaymentForm } from '~/components/money/EditPaymentForm';
+import { NotFoundScreen } from '~/components/NotFoundScreen';
 import { payments } from '~/database/schema';
 import { useRouteRecord } from '~/hooks/money/useRouteRecord';
 
