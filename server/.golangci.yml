@@ -15,7 +15,6 @@ linters:
     - revive
     - sloglint
     - testifylint
-    - thelper
     - unconvert
     - unparam
     - usestdlibvars

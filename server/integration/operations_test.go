@@ -133,6 +133,14 @@ func TestLogsCarryTheRequestID(t *testing.T) {
 	assert.Regexp(t, `"route":"POST /auth/email/request","status":503,.*"request_id":"`+requestID, server.logs.String())
 }
 
+func TestSuccessfulProbeIsNotLoggedAtTheDefaultLevel(t *testing.T) {
+	server := startServer(t)
+
+	server.requestReadiness()
+
+	assert.NotContains(t, server.logs.String(), `"msg":"request"`)
+}
+
 func TestLogsHoldNoAddressCodeOrToken(t *testing.T) {
 	server := startServer(t, withLoopbackProxy)
 	session := server.signInInviter(anaEmail)

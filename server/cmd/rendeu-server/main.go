@@ -96,7 +96,7 @@ func importTaxTable(ctx context.Context, path string, environment map[string]str
 	if err != nil {
 		return err
 	}
-	document, err := os.ReadFile(path)
+	document, err := os.ReadFile(path) //nolint:gosec // The operator names the file.
 	if err != nil {
 		return err
 	}

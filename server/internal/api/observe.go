@@ -26,13 +26,25 @@ func (s *Server) observeRequests(next http.Handler) http.Handler {
 			if value := recover(); value != nil {
 				s.writeError(recorder, request, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
 			}
-			s.Logger.LogAttrs(ctx, slog.LevelInfo, "request",
+			s.Logger.LogAttrs(ctx, getAccessLogLevel(request.Pattern, recorder.status), "request",
 				slog.String("route", request.Pattern),
 				slog.Int("status", recorder.status),
 				slog.Int64("duration_us", time.Since(startedAt).Microseconds()))
 		}()
 		next.ServeHTTP(recorder, request)
 	})
+}
+
+// getAccessLogLevel demotes the successes of polled routes. They would be most of the log, and
+// writing the record costs as much as serving them.
+func getAccessLogLevel(pattern string, status int) slog.Level {
+	switch pattern {
+	case "GET /healthz", "GET /readyz", "GET /tax-tables", "GET /tax-tables/latest":
+		if status < http.StatusBadRequest {
+			return slog.LevelDebug
+		}
+	}
+	return slog.LevelInfo
 }
 
 type statusRecorder struct {

@@ -67,7 +67,7 @@ func (c *Client) ExchangeCode(ctx context.Context, authorizationCode string) ([]
 	if token.RefreshToken == "" {
 		return nil, errors.New("exchange authorization code: the response has no refresh_token")
 	}
-	return c.cipher.Seal(nil, nil, []byte(token.RefreshToken), nil), nil
+	return c.cipher.Seal(nil, nil, []byte(token.RefreshToken), nil), nil //nolint:gosec // This AEAD generates its nonce.
 }
 
 // RevokeToken revokes a token that ExchangeCode returned.
