@@ -15,7 +15,6 @@ export function FakeDocumentPreview({ html, title }: DocumentPreviewProps) {
       <iframe
         title={title}
         srcDoc={html}
-        sandbox="allow-same-origin"
         style={{
           position: 'absolute',
           width: PAGE_WIDTH_PX,

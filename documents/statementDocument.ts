@@ -25,6 +25,7 @@ function renderTotals({ sections }: Statement, locale: DocumentLocale) {
     },
     { label: t('documents.columns.expected'), value: formatAmount(totals.expectedCents) },
     { label: t('documents.columns.received'), value: formatAmount(totals.receivedCents) },
+    { label: t('documents.columns.withheld'), value: formatAmount(totals.withheldCents) },
     {
       label: t('documents.columns.pending'),
       value: formatAmount(totals.pendingCents),

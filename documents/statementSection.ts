@@ -70,7 +70,11 @@ function renderShifts({ shifts, workplace }: WorkplaceStatement, locale: Documen
       formatPriceReason(priceShift(shift, workplace), locale.t, locale)
     ),
     factory.createNumberColumn('hours', formatTotalHours, 11),
-    factory.createAmountColumn('amount', (shift) => shift.amountCents),
+    {
+      ...factory.createAmountColumn('amount', (shift) => shift.amountCents),
+      renderCell: ({ amountCents }: Shift) =>
+        amountCents > 0 ? locale.formatAmount(amountCents) : '—',
+    },
   ];
   return renderTitledTable(locale.t('documents.columns.shifts'), columns, shifts);
 }
@@ -129,22 +133,22 @@ export function renderWorkplaceSection(
 ) {
   const { workplace, balances } = section;
   const lastBalance = balances.at(-1);
+  const pendingBalance = balances.find((balance) => balance.pendingCents > 0);
   const details = [
     workplace.cnpj && `CNPJ ${formatCnpj(workplace.cnpj)}`,
     lastBalance && locale.t(`workplaces.employments.${lastBalance.terms.employment}`),
-    lastBalance && period === 'month' && formatDueDate(lastBalance, locale),
+    pendingBalance && period === 'month' && formatDueDate(pendingBalance, locale),
   ];
-  return html`<section>
-    <h2>${workplace.name}</h2>
-    <p class="muted">${details.filter(Boolean).join(' · ')}</p>
-    ${[
-      period === 'year' && renderMonths(section, locale),
-      renderFixedPay(section, locale),
-      renderShifts(section, locale),
-      renderUnconfirmedNote(section, locale),
-      renderPayments(section, locale),
-      renderPayslips(section, locale),
-      renderInvoices(section, locale),
-    ]}
-  </section>`;
+  const workRenderers = [renderFixedPay, renderShifts, renderUnconfirmedNote];
+  const moneyRenderers = [renderPayslips, renderPayments, renderInvoices];
+  // A year's shifts take several pages, so they follow the tables that an accountant needs.
+  const renderers =
+    period === 'year'
+      ? [renderMonths, ...moneyRenderers, ...workRenderers]
+      : [...workRenderers, ...moneyRenderers];
+  return html`<div class="section-header">
+      <h2>${workplace.name}</h2>
+      <p class="muted">${details.filter(Boolean).join(' · ')}</p>
+    </div>
+    ${renderers.map((renderPart) => renderPart(section, locale))}`;
 }

@@ -10,6 +10,13 @@ export const PAGE_WIDTH_PX = 794;
 export const DOCUMENT_STYLE = html`<style>
   @page {
     size: A4;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: ${textMuted};
+      font:
+        10px Roboto,
+        sans-serif;
+    }
   }
   * {
     box-sizing: border-box;
@@ -72,8 +79,7 @@ export const DOCUMENT_STYLE = html`<style>
     font-size: 12.5px;
   }
   h2,
-  h3,
-  h2 + p {
+  h3 {
     break-after: avoid;
   }
   .muted,
@@ -106,7 +112,20 @@ export const DOCUMENT_STYLE = html`<style>
     break-inside: avoid;
   }
 
+  .section-header {
+    margin-top: 28px;
+    padding: 8px 12px;
+    border-radius: 8px;
+    background: ${surface};
+    break-inside: avoid;
+    break-after: avoid;
+  }
+  .section-header h2 {
+    margin-top: 0;
+  }
+
   .figures {
+    flex-wrap: wrap;
     display: flex;
     gap: 8px;
     margin-top: 16px;
@@ -147,7 +166,7 @@ export const DOCUMENT_STYLE = html`<style>
   }
   th,
   td {
-    padding: 5px 0 5px 8px;
+    padding: 4px 0 4px 8px;
     text-align: left;
     vertical-align: top;
     border-bottom: 1px solid ${border};
@@ -176,7 +195,8 @@ export const DOCUMENT_STYLE = html`<style>
   .dense {
     font-size: 10.5px;
   }
-  .dense th {
+  .dense th,
+  .dense small {
     font-size: 10.5px;
   }
   .dense .number {

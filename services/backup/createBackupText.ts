@@ -2,7 +2,6 @@ import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { findAccount } from '~/database/queries/account';
-import { listCachedTaxTables } from '~/database/queries/taxTables';
 import {
   getRows,
   readUserRecords,
@@ -15,7 +14,7 @@ import type { Instant } from '~/domain/dates';
 import { BACKUP_FORMAT, BACKUP_VERSION, isInstantColumn } from '~/services/backup/backupFormat';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { getReceivables } from '~/services/ledger';
-import { BUNDLED_TAX_TABLES } from '~/services/tax/taxTables';
+import { listTaxTableFiles } from '~/services/tax/taxTables';
 import { listWidgetSnapshots } from '~/services/widget/widgetSnapshots';
 
 function formatInstant(instant: Instant | null): string | null {
@@ -38,7 +37,6 @@ function serializeRows(records: UserRecords, tableKey: TableKey) {
 /** Entities that the server or the app owns. A restore ignores them. */
 function readInformation(context: DatabaseContext) {
   const account = findAccount(context.database);
-  const cachedTables = listCachedTaxTables(context.database);
   const [widgetSnapshot] = listWidgetSnapshots(context, getReceivables(context));
   return {
     user: account && {
@@ -53,7 +51,7 @@ function readInformation(context: DatabaseContext) {
       inviteCode: account.inviteCode,
       creditedCount: account.creditedReferralCount,
     },
-    taxTables: cachedTables.length > 0 ? cachedTables : BUNDLED_TAX_TABLES,
+    taxTables: listTaxTableFiles(context.database),
     widgetSnapshot: { ...widgetSnapshot, updatedAt: formatInstant(context.now) },
   };
 }

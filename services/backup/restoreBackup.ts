@@ -1,4 +1,3 @@
-import { getProfile, updateProfile } from '~/database/queries/profile';
 import { deleteUndoCopy, getUndoCopy, saveUndoCopy } from '~/database/queries/restoreUndoCopy';
 import {
   readUserRecords,
@@ -18,7 +17,6 @@ export function restoreBackup(context: DatabaseContext, records: UserRecords): v
   const { database, now } = context;
   saveUndoCopy(database, readUserRecords(database), now);
   applyRecords(context, records);
-  updateProfile(database, { onboardedAt: getProfile(database).onboardedAt ?? now });
 }
 
 export function undoRestore(context: DatabaseContext): void {
