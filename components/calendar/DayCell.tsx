@@ -58,9 +58,9 @@ export const DayCell = memo(function DayCell({
           {Number(date.slice(8))}
         </Text>
       </View>
-      {entries.slice(0, MAX_CHIP_COUNT).map(({ shift, workplace, period, state }) => (
+      {entries.slice(0, MAX_CHIP_COUNT).map(({ workplace, period, state }, index) => (
         <ShiftChip
-          key={shift.id}
+          key={index}
           code={workplace.code}
           periodCode={t(`calendar.periodCode.${period}`)}
           state={state}
