@@ -6,7 +6,6 @@ const DEFAULT_PROFILE: Profile = {
   name: '',
   crm: '',
   dependents: 0,
-  onboardedAt: null,
   lastExportAt: null,
 };
 

@@ -11,7 +11,6 @@ export const profile = sqliteTable(
     name: text('name').notNull(),
     crm: text('crm').notNull(),
     dependents: integer('dependents').notNull(),
-    onboardedAt: integer('onboarded_at'),
     lastExportAt: integer('last_export_at'),
   },
   (table) => [
