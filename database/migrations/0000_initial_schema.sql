@@ -124,7 +124,6 @@ CREATE TABLE `profile` (
 	`name` text NOT NULL,
 	`crm` text NOT NULL,
 	`dependents` integer NOT NULL,
-	`onboarded_at` integer,
 	`last_export_at` integer,
 	CONSTRAINT "id_is_valid" CHECK("profile"."id" between 1 and 1),
 	CONSTRAINT "name_is_valid" CHECK(length("profile"."name") between 0 and 60),

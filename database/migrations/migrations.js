@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // Schema 5bf5f430
+  // Schema 8e89a89c
