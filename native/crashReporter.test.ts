@@ -2,6 +2,12 @@ import { close, flush, setExtra, setUser } from '@sentry/react-native';
 
 import { initializeCrashReporter } from '~/native/crashReporter';
 
+// The SDK starts an interval on import, which would keep Jest from exiting.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
+});
+
 const DSN = 'https://key@sentry.test/1';
 
 function createSensitiveError() {

@@ -12,6 +12,11 @@ function seed(context) {
   insertProcedure(context, shift, { name: 'Sutura', category: 'woundCare', quantity: 5 });
 }
 
+async function openPortfolioPreview() {
+  await pressControl('Export PDF');
+  await flushUpdates(200);
+}
+
 function getPreviewText() {
   return readDocumentText(screen.getByTestId('document-preview').props.html);
 }
@@ -19,7 +24,7 @@ function getPreviewText() {
 test('acceptance check 8: a free user previews the portfolio, and Share opens the paywall', async () => {
   const { adapters, getPathname } = await renderApp({ path: '/portfolio', plan: 'free', seed });
 
-  await pressControl('Export PDF');
+  await openPortfolioPreview();
   expect(getPreviewText()).toContain('Intubação orotraqueal Airway 2');
   await pressControl('Share');
 
@@ -42,7 +47,7 @@ describe('portfolio', () => {
     fireEvent.changeText(screen.getByLabelText('Search procedures'), 'intubacao');
     await flushUpdates();
     expect(screen.queryByText('Sutura')).toBeNull();
-    await pressControl('Export PDF');
+    await openPortfolioPreview();
 
     expect(getPreviewText()).toContain('Procedures 2 Types 1');
   });

@@ -6,6 +6,7 @@ import { PortfolioList } from '~/components/portfolio/PortfolioList';
 import { Button, EmptyState, Screen } from '~/components/ui';
 import { NO_PORTFOLIO_FILTER } from '~/domain/procedures/portfolio';
 import { useProcedureTotals, useRecordedCategories } from '~/hooks/documents/usePortfolio';
+import { useBlockingMutation } from '~/hooks/useBlockingMutation';
 
 export default function PortfolioRoute() {
   const { t } = useTranslation();
@@ -13,6 +14,11 @@ export default function PortfolioRoute() {
   const [filter, setFilter] = useState(NO_PORTFOLIO_FILTER);
   const categories = useRecordedCategories();
   const totals = useProcedureTotals(filter);
+  // The preview builds its whole document while it mounts.
+  const previewNavigation = useBlockingMutation(() => {
+    const params = Object.fromEntries(Object.entries(filter).filter(([, value]) => value !== null));
+    router.push({ pathname: '/portfolio/preview', params });
+  });
 
   if (categories.length === 0) {
     return (
@@ -30,11 +36,6 @@ export default function PortfolioRoute() {
     );
   }
 
-  function openPreview() {
-    const params = Object.fromEntries(Object.entries(filter).filter(([, value]) => value !== null));
-    router.push({ pathname: '/portfolio/preview', params });
-  }
-
   return (
     <Screen
       title={t('documents.portfolio.title')}
@@ -45,7 +46,8 @@ export default function PortfolioRoute() {
           label={t('documents.portfolio.export')}
           icon="file-pdf-box"
           disabled={totals.length === 0}
-          onPress={openPreview}
+          isLoading={previewNavigation.isPending}
+          onPress={previewNavigation.mutate}
         />
       }>
       <PortfolioList
