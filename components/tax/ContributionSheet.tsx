@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '~/components/money/AmountRow';
-import { ListGroup, Sheet } from '~/components/ui';
+import { EstimateDisclaimer, ListGroup, Sheet } from '~/components/ui';
 import type { Contribution } from '~/domain/tax/socialSecurity';
 import { useFormatter } from '~/hooks/useFormatter';
 
@@ -41,6 +41,7 @@ export function ContributionSheet({ contribution, ...sheetProps }: ContributionS
         ))}
         <AmountRow title={t('money.total')} cents={amountCents} isBold />
       </ListGroup>
+      <EstimateDisclaimer />
     </Sheet>
   );
 }

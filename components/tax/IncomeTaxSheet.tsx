@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '~/components/money/AmountRow';
-import { Badge, ListGroup, ListRow, Sheet } from '~/components/ui';
+import { Badge, EstimateDisclaimer, ListGroup, ListRow, Sheet } from '~/components/ui';
 import type { Cents } from '~/domain/money';
 import type { IncomeTax } from '~/domain/tax/incomeTax';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -78,6 +78,7 @@ export function IncomeTaxSheet({ incomeTax, children, ...sheetProps }: IncomeTax
           />
         ))}
       </ListGroup>
+      <EstimateDisclaimer />
     </Sheet>
   );
 }

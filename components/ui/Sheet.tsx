@@ -65,7 +65,7 @@ export function Sheet({
           </View>
           <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
           <View className="gap-3 px-5 pb-5">{children}</View>
         </ScrollView>
         {footer ? <View className="gap-2 px-5 pb-4">{footer}</View> : null}
