@@ -1,6 +1,5 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
-const { withNativeWind } = require('nativewind/metro');
 
-const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const { applyProjectOptions } = require('./metro.shared');
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = applyProjectOptions(getSentryExpoConfig(__dirname, { includeWebReplay: false }));
