@@ -77,7 +77,7 @@ export function createBalanceColumns(
     ...(overpaidCents > 0 ? (['overpaid'] as const) : []),
     'pending',
   ] as const;
-  const amountWidthPct = Math.min(14, 75 / amountKeys.length);
+  const amountWidthPct = Math.min(13, 75 / amountKeys.length);
 
   return [
     createLabelColumn(labelKey, (row) => row.label),

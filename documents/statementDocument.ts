@@ -1,3 +1,4 @@
+import { createBalanceColumns, createColumnFactory, formatHours } from '~/documents/columns';
 import { html } from '~/documents/html';
 import {
   type DocumentLocale,
@@ -6,7 +7,6 @@ import {
   renderFigures,
   renderNote,
 } from '~/documents/layout';
-import { createBalanceColumns, createColumnFactory, formatHours } from '~/documents/columns';
 import { renderWorkplaceSection } from '~/documents/statementSection';
 import { renderTable } from '~/documents/table';
 import { sumBalances } from '~/domain/ledger/monthBalance';

@@ -1,6 +1,6 @@
+import { createBalanceColumns, createColumnFactory, formatHours } from '~/documents/columns';
 import { html } from '~/documents/html';
 import { type DocumentLocale, renderNote } from '~/documents/layout';
-import { createBalanceColumns, createColumnFactory, formatHours } from '~/documents/columns';
 import { renderTitledTable } from '~/documents/table';
 import { countDaysBetween } from '~/domain/dates';
 import { type MonthBalance, sumBalances } from '~/domain/ledger/monthBalance';
