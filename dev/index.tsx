@@ -4,8 +4,8 @@ import './browser/preview.css';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 
-import { AppRoot } from '~/components/AppRoot';
 import { createBrowserAdapters } from '~/dev/browser/browserAdapters';
+import { createRemountableRoot } from '~/dev/browser/createRemountableRoot';
 import { loadRoboto } from '~/dev/browser/loadRoboto';
 import { mountPhoneFrame, needsPhoneFrame } from '~/dev/browser/phoneFrame';
 import { applyPendingScenario } from '~/dev/browser/scenario';
@@ -30,10 +30,10 @@ async function startPreview() {
   mountSimulatorPanel(adapters);
   await applyPendingScenario(adapters);
 
-  const platform = { adapters, components };
-  registerRootComponent(() => <AppRoot platform={platform} />);
+  const { Root, remount } = createRemountableRoot({ adapters, components });
+  registerRootComponent(Root);
   // The handle through which Playwright controls the preview.
-  Object.assign(window, { simulator: { ...adapters, router } });
+  Object.assign(window, { simulator: { ...adapters, remount, router } });
 }
 
 loadRoboto();

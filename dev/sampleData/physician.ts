@@ -94,11 +94,13 @@ function enlargeWorkplace(workplace: SampleWorkplace, name: string): SampleWorkp
   return { ...workplace, name, terms };
 }
 
+export const LONG_VALUE_WORKPLACES = [
+  enlargeWorkplace(EMPLOYER, 'Hospital e Maternidade Beneficente Nossa Senhora das Graças'),
+  enlargeWorkplace(PUBLIC_POST, 'Instituto de Otorrinolaringologia e Cirurgia Cervicofacial'),
+  enlargeWorkplace(CONTRACT, 'Unidade de Pronto Atendimento 24 h Jardim Vista Alegre III'),
+];
+
 /** The same year with names near the length limit and seven-digit monthly amounts. */
 export function insertLongValues(context: DatabaseContext): void {
-  insertYearOfWork(context, [
-    enlargeWorkplace(EMPLOYER, 'Hospital e Maternidade Beneficente Nossa Senhora das Graças'),
-    enlargeWorkplace(PUBLIC_POST, 'Instituto de Otorrinolaringologia e Cirurgia Cervicofacial'),
-    enlargeWorkplace(CONTRACT, 'Unidade de Pronto Atendimento 24 h Jardim Vista Alegre III'),
-  ]);
+  insertYearOfWork(context, LONG_VALUE_WORKPLACES);
 }

@@ -1,0 +1,81 @@
+const { PHONE_VIEWPORT } = require('../support/preview');
+
+const OUTPUT_DIRECTORY = 'artifacts/screenshots';
+const LANGUAGES = ['pt-BR', 'en'];
+const COLOR_SCHEMES = ['light', 'dark'];
+const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
+const MAX_FULL_HEIGHT = 3600;
+const QUIET_PERIOD_MS = 100;
+
+/** Resolves when no heading or button has moved for `QUIET_PERIOD_MS`. */
+function waitForStableLayout(page) {
+  return page.evaluate(async (quietPeriodMs) => {
+    const readLayout = () =>
+      [...document.querySelectorAll('[role=heading], [role=button]')]
+        .map((element) => Math.round(element.getBoundingClientRect().top))
+        .join();
+    let layout;
+    do {
+      layout = readLayout();
+      await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
+      await new Promise(requestAnimationFrame);
+    } while (layout !== readLayout());
+  }, QUIET_PERIOD_MS);
+}
+
+/** Returns the height that scrolling hides, in the topmost sheet or dialog if one is open. */
+function measureHiddenHeight(page) {
+  return page.evaluate(() => {
+    const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document;
+    const hiddenHeights = [...layer.querySelectorAll('div')]
+      .filter((element) => element.scrollHeight > element.clientHeight)
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .filter((element) => !element.closest('[aria-hidden=true]'))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...hiddenHeights);
+  });
+}
+
+async function captureColorSchemes(page, viewport, getFilePath) {
+  await page.setViewportSize(viewport);
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    await page.screenshot({ path: getFilePath(colorScheme) });
+  }
+}
+
+/**
+ * Captures `page` in each viewport and colour scheme. Content that scrolls gets a second picture,
+ * `-full`, in a viewport tall enough to hold it. Returns the tallest picture of each variant.
+ */
+async function captureVariants(page, scene, language) {
+  const variants = [];
+  // A pointer left over a control would show its hover state.
+  await page.mouse.move(0, 0);
+  for (const viewport of VIEWPORTS) {
+    const getName = (colorScheme) => `${language}-${colorScheme}-${viewport.width}`;
+    const getFilePath = (colorScheme, suffix = '') =>
+      `${OUTPUT_DIRECTORY}/${scene.name}/${getName(colorScheme)}${suffix}.png`;
+
+    await captureColorSchemes(page, viewport, getFilePath);
+    const hiddenHeight = scene.hiddenHeight ?? (await measureHiddenHeight(page));
+    const suffix = hiddenHeight > 0 ? '-full' : '';
+    if (suffix) {
+      const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_HEIGHT);
+      await captureColorSchemes(page, { ...viewport, height }, (colorScheme) =>
+        getFilePath(colorScheme, suffix)
+      );
+    }
+    for (const colorScheme of COLOR_SCHEMES) {
+      variants.push({
+        name: getName(colorScheme),
+        filePath: getFilePath(colorScheme, suffix),
+        viewport,
+      });
+    }
+  }
+  return variants;
+}
+
+module.exports = { captureVariants, LANGUAGES, OUTPUT_DIRECTORY };
