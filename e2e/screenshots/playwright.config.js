@@ -2,6 +2,7 @@ const { defineConfig } = require('@playwright/test');
 const path = require('node:path');
 
 const baseConfig = require('../../playwright.config');
+const { launchOptions } = require('../support/preview');
 
 const projectDirectory = path.join(__dirname, '../..');
 
@@ -10,5 +11,10 @@ module.exports = defineConfig({
   testDir: '.',
   testMatch: 'captureScenes.js',
   outputDir: path.join(projectDirectory, 'artifacts/playwright-screenshots'),
+  use: {
+    ...baseConfig.use,
+    // Software compositing is faster than an emulated GPU.
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-gpu'] },
+  },
   webServer: baseConfig.webServer.map((server) => ({ ...server, cwd: projectDirectory })),
 });

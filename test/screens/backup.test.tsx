@@ -63,7 +63,7 @@ test('a failed export is shown and is not recorded as the last export', async ()
   await pressAndWait('Export');
 
   expect(screen.getByText('Your phone is out of space')).toBeOnTheScreen();
-  expect(screen.getByText('Never exported')).toBeOnTheScreen();
+  expect(screen.getByText('No export yet')).toBeOnTheScreen();
 });
 
 test('the preview gives the date range and the plan limit before anything changes', async () => {

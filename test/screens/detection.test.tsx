@@ -144,8 +144,8 @@ test('a return to the foreground restores geofences that the system dropped', as
 });
 
 test.each([
-  ['Working at 1 workplace', {}],
-  ['Not turned on at any workplace', { workplaceFields: { detectionEnabled: false } }],
+  ['On at 1 workplace', {}],
+  ['Off at every workplace', { workplaceFields: { detectionEnabled: false } }],
   ['Paused: needs location “Always”', { access: { permission: 'whenInUse' } }],
 ])('Settings shows the detection status "%s"', async (expectedStatus, options) => {
   await renderWithWorkplace({ path: '/settings', ...options });

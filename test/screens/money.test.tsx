@@ -51,7 +51,7 @@ describe('Expected × Received', () => {
       now: '2027-01-20T15:00:00Z',
       seed: (context) => insertWorkedShifts(context, ['2027-01-10'], { terms: { payDay: 31 } }),
     });
-    expect(screen.getByText('due 28 Feb')).toBeOnTheScreen();
+    expect(screen.getByText('Due 28 Feb')).toBeOnTheScreen();
   });
 
   test("October's work on two-month terms still shows on Home in December", async () => {
@@ -86,7 +86,7 @@ describe('Expected × Received', () => {
       },
     });
     expect(getRow(/Pending this month/)).toHaveTextContent(/ExpectedR\$ 1,500/);
-    expect(getRow(/Forecast/)).toHaveTextContent(/R\$ 3,000.00/);
+    expect(getRow(/Still to come/)).toHaveTextContent(/R\$ 3,000.00/);
     expect(screen.getByText('R$ 1,500 in 1 shift to review')).toBeOnTheScreen();
   });
 
@@ -136,7 +136,7 @@ describe('Owed', () => {
       seed: (context) => insertWorkedShifts(context, ['2026-10-05', '2026-08-05', '2026-09-05']),
     });
     const statuses = screen.getAllByText(/days overdue|^due /).map((text) => text.props.children);
-    expect(statuses).toEqual(['46 days overdue', '16 days overdue', 'due 5 Nov']);
+    expect(statuses).toEqual(['46 days overdue', '16 days overdue', 'Due 5 Nov']);
     expect(screen.getByText('R$ 3,000 overdue')).toBeOnTheScreen();
   });
 

@@ -78,7 +78,7 @@ test.each([
   ['referral_code_not_found', /That code does not exist/],
   ['referral_self_invite', /That is your own invite/],
   ['referral_already_claimed', /You have already used an invite/],
-  ['referral_window_expired', /Invites work only in an account's first 7 days/],
+  ['referral_window_expired', /Invites work only in an account’s first 7 days/],
   ['referral_email_unverified', /needs a verified e-mail address/],
   ['referral_limit_reached', /has reached the limit of 12 invites/],
 ])('the rejection %s is explained', async (code, message) => {

@@ -21,12 +21,12 @@ module.exports = {
   'sign-in-loading': {
     ...signIn,
     arrange: ({ holdRequests }) => holdRequests('**/auth/**'),
-    act: ({ press }) => press('account.signIn.google'),
+    act: ({ press }) => press('Google'),
   },
   'sign-in-error': {
     ...signIn,
     arrange: ({ page }) => page.route('**/auth/**', (route) => route.abort()),
-    act: ({ press }) => press('account.signIn.google'),
+    act: ({ press }) => press('Google'),
     expectedText: 'account.errors.network_unreachable',
   },
   'sign-in-invited': { ...signIn, isIsolated: true, path: '/invite/ABCD2345' },
