@@ -5,9 +5,9 @@ import type { MonthBalance } from '~/domain/ledger/monthBalance';
 import { clampToZero, scaleCents, subtractCents, toCents, ZERO_CENTS } from '~/domain/money';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { listAllBalances } from '~/services/ledger';
+import { readEstimatedNetCents } from '~/services/tax/payslips';
 
 const OVERDUE_CENTS = toCents(280_000);
-const SALARY_WITHHOLDING_PCT = 26;
 const INVOICE_TAX_RATE_PCT = 6;
 
 function isSelfEmployed(balance: MonthBalance): boolean {
@@ -15,21 +15,20 @@ function isSelfEmployed(balance: MonthBalance): boolean {
 }
 
 /** Settles every month that is due, except for part of the latest self-employed one. */
-function insertPayments({ database, today }: DatabaseContext, balances: MonthBalance[]) {
+function insertPayments(context: DatabaseContext, balances: MonthBalance[]) {
+  const { database, today } = context;
   const dueBalances = balances.filter((balance) => balance.dueDate < today);
   const overdueBalance = dueBalances.filter(isSelfEmployed).at(-1);
 
   const rows = dueBalances.map((balance) => {
-    const withheldCents = isSelfEmployed(balance)
-      ? ZERO_CENTS
-      : scaleCents(balance.expectedCents, SALARY_WITHHOLDING_PCT, 100);
+    const netCents = readEstimatedNetCents(context, [balance]) ?? balance.expectedCents;
     const unpaidCents = balance === overdueBalance ? OVERDUE_CENTS : ZERO_CENTS;
     return {
       id: `${balance.workplace.id}-payment-${balance.month}`,
       workplaceId: balance.workplace.id,
       month: balance.month,
-      amountCents: clampToZero(subtractCents(balance.expectedCents, withheldCents, unpaidCents)),
-      withheldCents,
+      amountCents: clampToZero(subtractCents(netCents, unpaidCents)),
+      withheldCents: subtractCents(balance.expectedCents, netCents),
       writtenOffCents: ZERO_CENTS,
       receivedOn: balance.dueDate,
     };
