@@ -135,7 +135,7 @@ describe('Owed', () => {
       path: '/owed',
       seed: (context) => insertWorkedShifts(context, ['2026-10-05', '2026-08-05', '2026-09-05']),
     });
-    const statuses = screen.getAllByText(/days overdue|^due /).map((text) => text.props.children);
+    const statuses = screen.getAllByText(/days overdue|^Due /).map((text) => text.props.children);
     expect(statuses).toEqual(['46 days overdue', '16 days overdue', 'Due 5 Nov']);
     expect(screen.getByText('R$ 3,000 overdue')).toBeOnTheScreen();
   });
