@@ -17,7 +17,7 @@ function ErrorMessage({ error, retry }: ErrorScreenProps) {
   const cause = isDiskFullError(error) ? 'diskFull' : 'unexpected';
   return (
     <Screen>
-      <View role="alert" className="grow justify-center">
+      <View role="alert" className="grow">
         <ErrorState
           icon={cause === 'diskFull' ? 'harddisk-remove' : 'alert-circle-outline'}
           title={t(`errors.${cause}.title`)}

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button, EmptyState } from '~/components/ui';
 
@@ -8,7 +7,7 @@ export function FirstWorkplacePrompt() {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <View className="grow justify-center pb-12">
+    <>
       <EmptyState
         icon="hospital-building"
         title={t('home.firstWorkplace.title')}
@@ -25,6 +24,6 @@ export function FirstWorkplacePrompt() {
         label={t('home.firstWorkplace.restore')}
         onPress={() => router.push('/backup')}
       />
-    </View>
+    </>
   );
 }

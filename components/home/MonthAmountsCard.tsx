@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountColumns } from '~/components/money/AmountColumns';
 import { Card, ProgressBar, Text } from '~/components/ui';
 import type { BalanceTotals } from '~/domain/ledger/monthBalance';
 import type { Cents } from '~/domain/money';
@@ -15,11 +16,6 @@ interface MonthAmountsCardProps {
 export function MonthAmountsCard({ totals, netCents, onPress }: MonthAmountsCardProps) {
   const { t } = useTranslation();
   const { formatCompactAmount } = useFormatter();
-  const columns = [
-    { key: 'expected', cents: totals.expectedCents, color: 'text' },
-    { key: 'received', cents: totals.receivedCents, color: 'success' },
-    { key: 'pending', cents: totals.pendingCents, color: 'text' },
-  ] as const;
   // These explain why the columns do not simply add up.
   const notes = [
     { key: 'net', cents: netCents },
@@ -41,22 +37,21 @@ export function MonthAmountsCard({ totals, netCents, onPress }: MonthAmountsCard
           label={t('home.month.received')}
         />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-        {columns.map(({ key, cents, color }) => (
-          <View key={key}>
-            <Text variant="caption" color="textMuted">
-              {t(`home.month.${key}`)}
-            </Text>
-            <Text weight="bold" color={color}>
-              {formatCompactAmount(cents)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <AmountColumns
+        columns={[
+          { label: t('home.month.expected'), cents: totals.expectedCents },
+          { label: t('home.month.received'), cents: totals.receivedCents, color: 'success' },
+          { label: t('home.month.pending'), cents: totals.pendingCents },
+        ]}
+      />
       {noteTexts.length > 0 && (
-        <Text variant="caption" color="textMuted">
-          {noteTexts.join(' · ')}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1 border-t border-border pt-3">
+          {noteTexts.map((text) => (
+            <Text key={text} variant="caption" color="textMuted" className="shrink">
+              {text}
+            </Text>
+          ))}
+        </View>
       )}
     </Card>
   );

@@ -18,7 +18,7 @@ export function TaxGroup() {
 
   return (
     <ListGroup title={t('settings.groups.tax')}>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-y-1 py-2">
         <View className="min-h-[36px] grow flex-row items-center gap-3">
           <Icon name="account-child-outline" color="primaryText" />
           <Text>{t('settings.dependents')}</Text>

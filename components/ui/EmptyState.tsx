@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import type { IconName } from '~/components/ui/Icon';
-import { IconTile } from '~/components/ui/IconTile';
+import { IconHalo } from '~/components/ui/IconHalo';
 import { Text } from '~/components/ui/Text';
 import type { Tone } from '~/components/ui/tones';
 
@@ -16,8 +16,8 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
   return (
-    <View className="items-center gap-2 px-2 py-8">
-      <IconTile icon={icon} tone={tone} size={72} />
+    <View className="grow items-center justify-center gap-2 px-2 pb-10 pt-4">
+      <IconHalo icon={icon} tone={tone} />
       <Text variant="section" role="heading" aria-level={2} className="mt-3 text-center">
         {title}
       </Text>

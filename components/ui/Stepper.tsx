@@ -19,7 +19,7 @@ interface StepperProps {
 export function Stepper({ label, value, onChange, min, max, step = 1, valueText }: StepperProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center">
       <IconButton
         icon="minus"
         variant="raised"
@@ -31,7 +31,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, valueText 
         weight="semibold"
         aria-live="polite"
         maxFontSizeMultiplier={1.4}
-        className="min-w-[36px] px-1 text-center">
+        className="min-w-[28px] px-1 text-center">
         {valueText ?? value}
       </Text>
       <IconButton

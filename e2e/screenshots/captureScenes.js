@@ -1,10 +1,14 @@
 const { expect, test } = require('@playwright/test');
 const { rmSync } = require('node:fs');
 
-const { captureVariants, LANGUAGES, OUTPUT_DIRECTORY } = require('./captureVariants');
+const { captureVariants, OUTPUT_DIRECTORY } = require('./captureVariants');
 const { writeContactSheet } = require('./contactSheet');
 const { createPagePool } = require('./pagePool');
 const { SCENES } = require('./scenes');
+const { PHONE_VIEWPORT } = require('../support/preview');
+
+const LANGUAGES = ['pt-BR', 'en'];
+const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
 
 const sceneTest = test.extend({
   pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
@@ -15,9 +19,15 @@ for (const scene of SCENES) {
     rmSync(`${OUTPUT_DIRECTORY}/${scene.name}`, { recursive: true, force: true });
     const variants = [];
     for (const language of LANGUAGES) {
-      const page = await pagePool.openScene(scene, language);
-      variants.push(...(await captureVariants(page, scene, language)));
-      expect((await page.pageErrors()).map(({ message }) => message)).toEqual([]);
+      let page;
+      for (const viewport of VIEWPORTS) {
+        // An open sheet keeps its position when the viewport shrinks, so it must open again.
+        if (!page || (!scene.isIsolated && (await page.getByRole('dialog').count()) > 0)) {
+          page = await pagePool.openScene(scene, language, viewport);
+        }
+        variants.push(...(await captureVariants(page, scene, language, viewport)));
+        expect(await page.pageErrors()).toEqual([]);
+      }
     }
     await writeContactSheet(browser, scene.name, variants);
   });

@@ -1,9 +1,5 @@
-const { PHONE_VIEWPORT } = require('../support/preview');
-
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
-const LANGUAGES = ['pt-BR', 'en'];
 const COLOR_SCHEMES = ['light', 'dark'];
-const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
 const MAX_FULL_HEIGHT = 3600;
 const QUIET_PERIOD_MS = 100;
 
@@ -46,36 +42,28 @@ async function captureColorSchemes(page, viewport, getFilePath) {
 }
 
 /**
- * Captures `page` in each viewport and colour scheme. Content that scrolls gets a second picture,
- * `-full`, in a viewport tall enough to hold it. Returns the tallest picture of each variant.
+ * Captures `page` in each colour scheme. Content that scrolls gets a second picture, `-full`, in a
+ * viewport tall enough to hold it. Returns the tallest picture of each variant.
  */
-async function captureVariants(page, scene, language) {
-  const variants = [];
-  // A pointer left over a control would show its hover state.
-  await page.mouse.move(0, 0);
-  for (const viewport of VIEWPORTS) {
-    const getName = (colorScheme) => `${language}-${colorScheme}-${viewport.width}`;
-    const getFilePath = (colorScheme, suffix = '') =>
-      `${OUTPUT_DIRECTORY}/${scene.name}/${getName(colorScheme)}${suffix}.png`;
+async function captureVariants(page, scene, language, viewport) {
+  const getName = (colorScheme) => `${language}-${colorScheme}-${viewport.width}`;
+  const getFilePath = (colorScheme, suffix = '') =>
+    `${OUTPUT_DIRECTORY}/${scene.name}/${getName(colorScheme)}${suffix}.png`;
 
-    await captureColorSchemes(page, viewport, getFilePath);
-    const hiddenHeight = scene.hiddenHeight ?? (await measureHiddenHeight(page));
-    const suffix = hiddenHeight > 0 ? '-full' : '';
-    if (suffix) {
-      const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_HEIGHT);
-      await captureColorSchemes(page, { ...viewport, height }, (colorScheme) =>
-        getFilePath(colorScheme, suffix)
-      );
-    }
-    for (const colorScheme of COLOR_SCHEMES) {
-      variants.push({
-        name: getName(colorScheme),
-        filePath: getFilePath(colorScheme, suffix),
-        viewport,
-      });
-    }
+  await captureColorSchemes(page, viewport, getFilePath);
+  const hiddenHeight = scene.hiddenHeight ?? (await measureHiddenHeight(page));
+  const suffix = hiddenHeight > 0 ? '-full' : '';
+  if (suffix) {
+    const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_HEIGHT);
+    await captureColorSchemes(page, { ...viewport, height }, (colorScheme) =>
+      getFilePath(colorScheme, suffix)
+    );
   }
-  return variants;
+  return COLOR_SCHEMES.map((colorScheme) => ({
+    name: getName(colorScheme),
+    filePath: getFilePath(colorScheme, suffix),
+    viewport,
+  }));
 }
 
-module.exports = { captureVariants, LANGUAGES, OUTPUT_DIRECTORY };
+module.exports = { captureVariants, OUTPUT_DIRECTORY };

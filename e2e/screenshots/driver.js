@@ -55,8 +55,6 @@ function createDriver(page, language) {
       page.getByText(resolveName(name)).filter({ visible: true }).first().waitFor(),
     enterForeground: () => page.evaluate(() => window.simulator.device.enterForeground()),
     goOffline: () => setFakeState('network', { isOnline: false }),
-    /** Leaves the requests that match `urlPattern` unanswered. */
-    holdRequests: (urlPattern) => page.route(urlPattern, () => {}),
     /** Makes the SQL statements that start with `prefix` throw `message`. Needs `isIsolated`. */
     failStatements: (prefix, message) =>
       page.evaluate(

@@ -1,5 +1,5 @@
 const { createDriver } = require('./driver');
-const { navigateTo, openPreview, PHONE_VIEWPORT } = require('../support/preview');
+const { navigateTo, openPreview } = require('../support/preview');
 
 /** The stand-ins that a scene may change without `isIsolated`. */
 const RESTORED_FAKES = ['billing', 'files', 'geofencing', 'network', 'notifier'];
@@ -12,9 +12,9 @@ function readFakeStates(page) {
 }
 
 /** Returns the app to its state at launch, in `language`. */
-async function resetApp(page, fakeStates, language) {
+async function resetApp(page, fakeStates, language, viewport) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.setViewportSize(PHONE_VIEWPORT);
+  await page.setViewportSize(viewport);
   const previousRoot = await page.$('#root [role]');
   await page.evaluate(
     ([states, languageTag]) => {
@@ -36,30 +36,30 @@ function createPagePool(browser) {
   const sharedPages = new Map();
   let isolatedPage;
 
-  async function openPage(scenario, language) {
-    const context = await browser.newContext({ locale: language });
+  async function openPage(scenario, language, viewport) {
+    const context = await browser.newContext({ locale: language, viewport });
     const page = await context.newPage();
     await openPreview(page, '/', scenario);
     return page;
   }
 
-  async function acquirePage({ scenario, isIsolated }, language) {
+  async function acquirePage({ scenario, isIsolated }, language, viewport) {
     await isolatedPage?.context().close();
-    isolatedPage = isIsolated ? await openPage(scenario, language) : undefined;
+    isolatedPage = isIsolated ? await openPage(scenario, language, viewport) : undefined;
     if (isolatedPage) return isolatedPage;
 
     if (sharedPages.has(scenario)) {
       const { page, fakeStates } = sharedPages.get(scenario);
-      await resetApp(page, fakeStates, language);
+      await resetApp(page, fakeStates, language, viewport);
       return page;
     }
-    const page = await openPage(scenario, language);
+    const page = await openPage(scenario, language, viewport);
     sharedPages.set(scenario, { page, fakeStates: await readFakeStates(page) });
     return page;
   }
 
-  async function openScene(scene, language) {
-    const page = await acquirePage(scene, language);
+  async function openScene(scene, language, viewport) {
+    const page = await acquirePage(scene, language, viewport);
     const driver = createDriver(page, language);
     await scene.arrange?.(driver);
     await navigateTo(page, scene.path);

@@ -21,8 +21,8 @@ export default function SettingsScreen() {
     <Screen title={t('common.tabs.settings')}>
       <ProfileCard />
       <PlanCard onPress={() => router.navigate('/paywall')} />
-      <InviteGroup />
       <WorkGroup />
+      <InviteGroup />
       <TaxGroup />
       <PreferencesGroup />
       <DataGroup />

@@ -60,6 +60,7 @@ export function ScheduleFields({
       {hasPresets && (
         <Field label={t('shifts.form.times')}>
           <ChipGroup
+            isScrollable
             label={t('shifts.form.times')}
             options={TIME_PRESETS.map(({ key }) => ({
               value: key,

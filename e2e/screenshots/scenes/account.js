@@ -20,7 +20,8 @@ module.exports = {
   'sign-in-offline': { ...signIn, act: ({ goOffline }) => goOffline() },
   'sign-in-loading': {
     ...signIn,
-    arrange: ({ holdRequests }) => holdRequests('**/auth/**'),
+    isIsolated: true,
+    arrange: ({ page }) => page.route('**/auth/**', () => {}),
     act: ({ press }) => press('Google'),
   },
   'sign-in-error': {

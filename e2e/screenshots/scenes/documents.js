@@ -6,7 +6,6 @@ const DOCUMENT_HIDDEN_HEIGHT = 500;
 
 function createRestoreScene(pickedText, expectedText) {
   return {
-    scenario: EMPTY_FREE,
     path: '/backup',
     arrange: ({ setFakeState }) => setFakeState('files', { pickedText }),
     act: ({ press }) => press('backup.restore.action'),
