@@ -17,7 +17,9 @@ export interface DatabaseConnection {
 
 export type DeviceStoreKey =
   | 'activeAccountId'
+  | 'deletedAccountId'
   | 'installationId'
+  | 'knownAccounts'
   | 'language'
   | 'pendingDeletions'
   | 'pendingInviteCode'

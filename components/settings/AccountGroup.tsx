@@ -2,24 +2,12 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '~/components/ui';
-import { useDialog } from '~/contexts/DialogContext';
-import { usePlatform } from '~/contexts/PlatformContext';
-import { signOut } from '~/services/account/session';
+import { useSignOut } from '~/hooks/account/useSignOut';
 
 export function AccountGroup() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { adapters } = usePlatform();
-  const { confirm } = useDialog();
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t('settings.signOut.title'),
-      message: t('settings.signOut.message'),
-      confirmLabel: t('settings.signOut.action'),
-    });
-    if (isConfirmed) await signOut(adapters, 'requested');
-  }
+  const confirmSignOut = useSignOut();
 
   return (
     <ListGroup title={t('settings.groups.account')}>

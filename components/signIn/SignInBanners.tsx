@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletedAccountCard } from '~/components/signIn/DeletedAccountCard';
 import { Banner } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 import { useSession } from '~/contexts/SessionContext';
@@ -12,6 +13,7 @@ export function SignInBanners() {
   const { t } = useTranslation();
   const { deviceStore } = usePlatform().adapters;
   const { signOutReason = 'requested' } = useSession();
+  const deletedAccountId = deviceStore.get('deletedAccountId');
   const [inviteCode, setInviteCode] = useState<string | null>(null);
   useFocusEffect(
     useCallback(() => setInviteCode(deviceStore.get('pendingInviteCode')), [deviceStore])
@@ -19,6 +21,7 @@ export function SignInBanners() {
 
   return (
     <>
+      {deletedAccountId !== null && <DeletedAccountCard accountId={deletedAccountId} />}
       {signOutReason !== 'requested' && (
         <Banner
           tone={signOutReason === 'deleted' ? 'success' : 'warning'}

@@ -4,22 +4,20 @@ import { useBlockingMutation } from '~/hooks/useBlockingMutation';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { useDatabaseQuery } from '~/hooks/useDatabaseQuery';
 import { useShareErrorHandler } from '~/hooks/useShareErrorHandler';
-import { createBackupText } from '~/services/backup/createBackupText';
-import { createDatabaseContext } from '~/services/databaseContext';
+import { shareBackup } from '~/services/backup/shareBackup';
 
 export function useExportBackup() {
-  const { database, adapters } = useAccountStore();
+  const store = useAccountStore();
   const { commit } = useCommitChange();
   const onError = useShareErrorHandler();
-  const lastExportAt = useDatabaseQuery(['lastExportAt'], () => getProfile(database).lastExportAt);
+  const lastExportAt = useDatabaseQuery(
+    ['lastExportAt'],
+    ({ database }) => getProfile(database).lastExportAt
+  );
 
   const mutation = useBlockingMutation(async () => {
-    const context = createDatabaseContext(database, adapters);
-    await adapters.files.shareJson(
-      `rendeu-backup-${context.today}.json`,
-      createBackupText(context)
-    );
-    commit(() => updateProfile(database, { lastExportAt: context.now }));
+    await shareBackup(store);
+    commit(({ database, now }) => updateProfile(database, { lastExportAt: now }));
   });
 
   return {

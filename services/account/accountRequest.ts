@@ -34,7 +34,9 @@ async function handleDeletedAccount(store: AccountStore): Promise<void> {
   if (getDeletionStage(adapters.deviceStore, accountId) !== null) {
     await wipeAccount(adapters, accountId);
   } else if (isAccountActive(store)) {
-    await signOut(adapters, 'deletedElsewhere');
+    // Sign-in offers to export or erase this account's records.
+    adapters.deviceStore.set('deletedAccountId', accountId);
+    await signOut(adapters, 'requested');
   }
 }
 

@@ -28,6 +28,8 @@ export async function startSession(
     deviceStore.remove('activeAccountId');
     await clearDevice(adapters);
   }
+  // The next user of this phone must not be able to export a deleted account's records.
+  deviceStore.remove('deletedAccountId');
   await tokenStore.set(token);
   deviceStore.set('activeAccountId', account.id);
   try {

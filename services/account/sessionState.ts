@@ -1,6 +1,6 @@
 import type { PlatformAdapters, Unsubscribe } from '~/types/platform';
 
-export type SignOutReason = 'requested' | 'expired' | 'deleted' | 'deletedElsewhere';
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
 export interface Session {
   /** Null while signed out. */

@@ -1,7 +1,13 @@
 import type { Instant } from '~/domain/dates';
 import { resolveLanguage } from '~/locales/language';
+import { replaceDeletedAccount } from '~/services/account/replaceDeletedAccount';
 import { startSession } from '~/services/account/session';
-import { createApiClient, hasErrorCode, unwrapResponse } from '~/services/apiClient';
+import {
+  type ApiSchemas,
+  createApiClient,
+  hasErrorCode,
+  unwrapResponse,
+} from '~/services/apiClient';
 import type { IdentityProvider } from '~/types/identity';
 import type { PlatformAdapters } from '~/types/platform';
 
@@ -35,12 +41,17 @@ export async function requestEmailCode(
   }
 }
 
+async function completeSignIn(adapters: PlatformAdapters, session: ApiSchemas['Session']) {
+  await replaceDeletedAccount(adapters, session.account);
+  await startSession(adapters, session);
+}
+
 export async function signInWithEmailCode(
   adapters: PlatformAdapters,
   body: { email: string; code: string }
 ): Promise<void> {
   const client = createApiClient(adapters);
-  await startSession(adapters, await unwrapResponse(client.POST('/auth/email/verify', { body })));
+  await completeSignIn(adapters, await unwrapResponse(client.POST('/auth/email/verify', { body })));
 }
 
 async function exchangeProviderCredential(adapters: PlatformAdapters, provider: IdentityProvider) {
@@ -59,5 +70,5 @@ export async function signInWithProvider(
   provider: IdentityProvider
 ): Promise<void> {
   const session = await exchangeProviderCredential(adapters, provider);
-  if (session) await startSession(adapters, session);
+  if (session) await completeSignIn(adapters, session);
 }

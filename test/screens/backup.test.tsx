@@ -53,7 +53,7 @@ test('acceptance check 10: the JSON export contains one record of each entity', 
     widgetSnapshot: { shiftsDone: 1 },
   });
   expect(text).not.toContain('test-token');
-  expect(screen.getByText('Last export: 21 Oct 2026, 14:42')).toBeOnTheScreen();
+  expect(screen.getByText('Last file created: 21 Oct 2026, 14:42')).toBeOnTheScreen();
 });
 
 test('a failed export is shown and is not recorded as the last export', async () => {

@@ -13,7 +13,7 @@ describe('Settings', () => {
     'Active until 21 Oct 2027',
     '1 active',
     'In force since 1 Jan 2026',
-    'Last export: 19 Oct 2026',
+    'Last file created: 19 Oct 2026',
     'Rendeu 1.0.0',
   ])('shows %s', async (text) => {
     await renderApp({
