@@ -1,4 +1,5 @@
 import { findAccount } from '~/database/queries/account';
+import { findOpenShift } from '~/database/queries/detectionShifts';
 import { updateProfile } from '~/database/queries/profile';
 import { findRestoredAt } from '~/database/queries/restoreUndoCopy';
 import { getShift } from '~/database/queries/shifts';
@@ -108,6 +109,18 @@ test('the geofence state is reset', async () => {
   await restoreText(account, text);
 
   expect(account.database.select().from(presenceStates).all()).toEqual([]);
+});
+
+test('a geofence event that is in flight during a restore applies to the restored records', async () => {
+  const account = await createAccount(insertOneOfEach);
+  const file = buildPickedFile(createBackupText(account.context));
+  const { records } = await readBackup(account.database, file);
+
+  const handled = handleGeofenceEvent(account.adapters, { type: 'enter', workplaceId: 'upa' });
+  commitChange(account, (context) => restoreBackup(context, records));
+  await handled;
+
+  expect(findOpenShift(account.database, 'upa')).toMatchObject({ start: account.context.now });
 });
 
 test('a restore can be undone after the database is reopened', async () => {
