@@ -130,7 +130,31 @@ func TestConcurrentClaimsByOneInviteeCreditOnce(t *testing.T) {
 
 	outcomes := runConcurrently(10, func(index int) response { return replicas[index%2].claimReferral(invitee, inviteCode) })
 
-	assert.Equal(t, map[string]int{"200": 1, "422 referral_already_claimed": 9}, outcomes)
+	assert.Equal(t, map[string]int{"200": 10}, outcomes)
+	assert.Equal(t, 1, replicas[0].countRows("referrals"))
+	assert.Equal(t, "2027-03-31T12:00:00Z", formatInstant(replicas[0].getAccount(invitee).ProUntil))
+}
+
+func TestRepeatedClaimIsRefusedAfterTheClaimWindow(t *testing.T) {
+	server, _, invitee := startReferral(t)
+
+	server.advanceClock(7*day + time.Second)
+
+	assert.Equal(t, "422 referral_already_claimed", server.claimReferral(invitee, inviteCode).getOutcome())
+}
+
+func TestMailboxIsCreditedOnce(t *testing.T) {
+	server, inviter, invitee := startReferral(t)
+	server.deleteAccount(invitee)
+	server.advanceClock(time.Minute)
+
+	for _, email := range []string{friendEmail, "friend+2@example.com"} {
+		session := server.signIn(email)
+
+		assert.Equal(t, "422 referral_already_claimed", server.claimReferral(session, inviteCode).getOutcome(), email)
+		assert.Nil(t, server.getAccount(session).ProUntil, email)
+	}
+	assert.Equal(t, "2027-03-31T12:00:00Z", formatInstant(server.getAccount(inviter).ProUntil))
 }
 
 func TestFailureDuringAClaimLeavesNoPartialCredit(t *testing.T) {

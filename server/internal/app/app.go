@@ -132,7 +132,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		EmailSignIn:    auth.NewEmailSignIn(a.store, sender, dependencies.BcryptCost, now),
 		ProviderSignIn: auth.NewProviderSignIn(a.store, appleClient, providerSettings, logger, now),
 		Accounts:       account.NewService(a.store, appleClient, dependencies.PurchaseVerifier, logger, now),
-		Referrals:      referral.NewService(a.store, now),
+		Referrals:      referral.NewService(a.store, settings.TokenEncryptionKey[:], now),
 		TaxTables:      taxTables,
 		SignInLimiter:  ratelimit.NewLimiter(a.redis, settings.RedisNamespace+":sign-in", settings.SignInRequestsPerHour, logger),
 		AccountLimiter: ratelimit.NewLimiter(a.redis, settings.RedisNamespace+":account", settings.AccountRequestsPerHour, logger),

@@ -50,10 +50,11 @@ func IsGmailAddress(email string) bool {
 
 // IsSameMailbox reports whether two normalized addresses differ only by a +tag or by Gmail's dots.
 func IsSameMailbox(first, second string) bool {
-	return removeAlias(first) == removeAlias(second)
+	return RemoveAlias(first) == RemoveAlias(second)
 }
 
-func removeAlias(email string) string {
+// RemoveAlias returns the mailbox of a normalized address: no +tag, and no dots at Gmail.
+func RemoveAlias(email string) string {
 	localPart, host, _ := strings.Cut(email, "@")
 	localPart, _, _ = strings.Cut(localPart, "+")
 	if IsGmailAddress(email) {

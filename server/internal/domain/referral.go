@@ -25,6 +25,8 @@ type Referral struct {
 	InviteeID   string
 	DaysGranted int
 	CreditedAt  time.Time
+	// InviteeMailboxDigest identifies the invitee across aliases and account deletions.
+	InviteeMailboxDigest []byte
 }
 
 // ParseInviteCode reads a typed invite code, ignoring case, spaces and hyphens.
@@ -38,12 +40,17 @@ func ParseInviteCode(input string) (code string, isValid bool) {
 	return code, inviteCodePattern.MatchString(code)
 }
 
+// IsInClaimWindow reports whether the account is new enough at now to claim an invite code.
+func IsInClaimWindow(invitee Account, now time.Time) bool {
+	return now.Sub(invitee.CreatedAt) <= referralClaimWindow
+}
+
 // CheckInvitee returns the reason why the account cannot claim any invite code at now, or nil.
 func CheckInvitee(invitee Account, now time.Time) error {
 	switch {
 	case invitee.HasClaimedReferral:
 		return ErrReferralAlreadyClaimed
-	case now.Sub(invitee.CreatedAt) > referralClaimWindow:
+	case !IsInClaimWindow(invitee, now):
 		return ErrReferralWindowExpired
 	case invitee.Email == nil:
 		return ErrReferralEmailUnverified

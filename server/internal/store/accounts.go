@@ -69,9 +69,18 @@ func (q Queries) DeleteAccount(ctx context.Context, id string) error {
 	return q.execute(ctx, `DELETE FROM accounts WHERE id = ?`, id)
 }
 
-// InsertReferral records a credited referral.
+// HasReferral reports whether inviteeID has claimed the code of inviterID.
+func (q Queries) HasReferral(ctx context.Context, inviterID, inviteeID string) (hasReferral bool, err error) {
+	err = q.getRow(ctx, &hasReferral, `SELECT EXISTS (SELECT 1 FROM referrals WHERE inviter_id = ? AND invitee_id = ?)`,
+		inviterID, inviteeID)
+	return hasReferral, err
+}
+
+// InsertReferral records a credited referral. It returns ErrDuplicate if the invitee's mailbox
+// already has one.
 func (q Queries) InsertReferral(ctx context.Context, referral domain.Referral) error {
 	return q.execute(ctx, `
-		INSERT INTO referrals (code, inviter_id, invitee_id, days_granted, credited_at) VALUES (?, ?, ?, ?, ?)`,
-		referral.Code, referral.InviterID, referral.InviteeID, referral.DaysGranted, referral.CreditedAt)
+		INSERT INTO referrals (code, inviter_id, invitee_id, invitee_mailbox_digest, days_granted, credited_at)
+		VALUES (?, ?, ?, ?, ?, ?)`,
+		referral.Code, referral.InviterID, referral.InviteeID, referral.InviteeMailboxDigest, referral.DaysGranted, referral.CreditedAt)
 }
