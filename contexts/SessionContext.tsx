@@ -7,7 +7,7 @@ import { type Session, subscribeToSession } from '~/services/account/sessionStat
 
 const SessionContext = createContext<Session | null>(null);
 
-/** Renders nothing until the stored session is read, which keeps the splash screen visible. */
+/** Renders nothing until the stored session is read, so that Sign-in never flashes at launch. */
 export function SessionProvider({ children }: PropsWithChildren) {
   const { adapters } = usePlatform();
   const [session, setSession] = useState<Session | null>(null);

@@ -10,6 +10,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastOptions } from '~/components/ui/Toast';
+import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import { useRequiredContext } from '~/hooks/useRequiredContext';
 
 const DURATION_MS = 4000;
@@ -64,11 +65,12 @@ export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }) {
     'ToastProvider'
   );
   const { hideToast } = useToast();
+  const keyboardHeight = useKeyboardHeight();
   const outletId = useId();
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
   return toast && outletId === activeOutletId ? (
-    <Toast {...toast} edge={edge} onDismiss={hideToast} />
+    <Toast {...toast} edge={edge} keyboardHeight={keyboardHeight} onDismiss={hideToast} />
   ) : null;
 }
 

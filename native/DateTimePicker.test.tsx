@@ -3,9 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { ToastProvider } from '~/contexts/ToastContext';
 import { i18n } from '~/locales/i18n';
 import { DateTimePicker } from '~/native/DateTimePicker';
 
@@ -17,9 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => {
 function Providers({ children }) {
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <I18nextProvider i18n={i18n}>
-        <ToastProvider>{children}</ToastProvider>
-      </I18nextProvider>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
     </SafeAreaInsetsContext>
   );
 }
@@ -60,4 +58,10 @@ test('dismissing cancels', async () => {
   else fireEvent(picker, 'dismiss');
 
   expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+test('no gesture handler competes with the time wheel', async () => {
+  await renderPicker('time', '19:05');
+
+  expect(screen.UNSAFE_queryAllByType(GestureDetector)).toEqual([]);
 });

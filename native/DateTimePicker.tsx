@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button, Sheet } from '~/components/ui';
+import { Button, PickerSheet } from '~/components/ui';
 import { useTheme } from '~/contexts/ThemeContext';
 import { formatLocalDate, parseLocalDate } from '~/domain/dates';
 import type { DateTimePickerProps } from '~/types/platformComponents';
@@ -42,10 +42,9 @@ function IosPicker({ mode, value, title, onConfirm, onCancel }: DateTimePickerPr
   const [date, setDate] = useState(() => parseValue(mode, value));
 
   return (
-    <Sheet
+    <PickerSheet
       title={title}
       onClose={onCancel}
-      isDraggable={false}
       footer={
         <Button
           label={t('common.actions.confirm')}
@@ -63,7 +62,7 @@ function IosPicker({ mode, value, title, onConfirm, onCancel }: DateTimePickerPr
         onValueChange={(_event, nextDate) => setDate(nextDate)}
         style={{ alignSelf: 'center' }}
       />
-    </Sheet>
+    </PickerSheet>
   );
 }
 

@@ -1,5 +1,8 @@
+import { Text as NativeText } from 'react-native';
+
 import { Text } from '~/components/ui/Text';
 import type { ColorToken } from '~/constants/colors';
+import { useTheme } from '~/contexts/ThemeContext';
 import type { Cents } from '~/domain/money';
 import { useFormatter } from '~/hooks/useFormatter';
 
@@ -15,16 +18,14 @@ interface AmountProps {
 /** The key amount of a card, with smaller centavos. */
 export function Amount({ cents, variant = 'display', color = 'text' }: AmountProps) {
   const { integer, fraction } = useFormatter().splitAmount(cents);
+  const fractionColor = useTheme().colors[color === 'text' ? 'textMuted' : color];
   const fittedVariant = Math.abs(cents) >= LONG_AMOUNT_CENTS ? 'title' : variant;
   return (
     <Text variant={fittedVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
       {integer}
-      <Text
-        variant={fittedVariant}
-        color={color === 'text' ? 'textMuted' : color}
-        style={{ fontSize: fittedVariant === 'display' ? 20 : 16 }}>
+      <NativeText style={{ color: fractionColor, fontSize: fittedVariant === 'display' ? 20 : 16 }}>
         {fraction}
-      </Text>
+      </NativeText>
     </Text>
   );
 }

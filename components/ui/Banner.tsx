@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { TONES, type Tone } from '~/components/ui/tones';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -32,6 +33,8 @@ export function Banner({
   actionLabel,
 }: BannerProps) {
   const { color, backgroundClass } = TONES[tone];
+  const isAlert = tone === 'danger' && !onPress;
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   const bannerClass = `flex-row gap-3 rounded-card px-4 py-3.5 ${backgroundClass}`;
   const content = (
     <>
@@ -54,7 +57,7 @@ export function Banner({
 
   if (!onPress) {
     return (
-      <View role={tone === 'danger' ? 'alert' : undefined} className={bannerClass}>
+      <View role={isAlert ? 'alert' : undefined} className={bannerClass}>
         {content}
       </View>
     );

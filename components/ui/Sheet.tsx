@@ -1,48 +1,37 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
-import { IconButton } from '~/components/ui/IconButton';
-import { Text } from '~/components/ui/Text';
+import { SheetHeader, type SheetHeaderProps } from '~/components/ui/SheetHeader';
 import { ThemeScope } from '~/components/ui/ThemeScope';
 import { useTheme } from '~/contexts/ThemeContext';
 import { ToastOutlet } from '~/contexts/ToastContext';
 
-interface SheetProps extends PropsWithChildren {
-  title: string;
-  subtitle?: string;
+interface SheetProps extends SheetHeaderProps, PropsWithChildren {
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** False when the content has vertical gestures of its own, such as a wheel. */
-  isDraggable?: boolean;
-  onClose(): void;
 }
 
 /**
  * A modal bottom sheet, open while mounted. iOS presents one modal from each view controller, so
  * render a second sheet inside the first, and unmount a sheet before navigating.
  */
-export function Sheet({
-  title,
-  subtitle,
-  footer,
-  isDraggable = true,
-  onClose,
-  children,
-}: SheetProps) {
-  const { t } = useTranslation();
+export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   useEffect(() => sheetRef.current?.show(), []);
+  // The library's drag gesture keeps calling the `onClose` prop of the first render.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
 
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled={isDraggable}
-      headerAlwaysVisible
+      gestureEnabled
       defaultOverlayOpacity={0.5}
-      onClose={() => onClose()}
+      onClose={() => onCloseRef.current()}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       containerStyle={{
         backgroundColor: colors.background,
@@ -52,19 +41,7 @@ export function Sheet({
       indicatorStyle={{ width: 36, height: 4, marginTop: 8, backgroundColor: colors.border }}
       ExtraOverlayComponent={<ToastOutlet edge="top" />}>
       <ThemeScope className="shrink" onAccessibilityEscape={onClose}>
-        <View className="flex-row items-center gap-3 px-5 pb-3">
-          <View className="flex-1">
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="label" color="textMuted">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
-        </View>
+        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
           <View className="gap-3 px-5 pb-5">{children}</View>
         </ScrollView>

@@ -19,14 +19,24 @@ export interface ToastOptions {
 
 interface ToastProps extends ToastOptions {
   edge: 'top' | 'bottom';
+  keyboardHeight: number;
   onDismiss(): void;
 }
 
-export function Toast({ message, tone = 'success', onUndo, edge, onDismiss }: ToastProps) {
+export function Toast({
+  message,
+  tone = 'success',
+  onUndo,
+  edge,
+  keyboardHeight,
+  onDismiss,
+}: ToastProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const position =
-    edge === 'top' ? { top: insets.top + TOP_OFFSET } : { bottom: insets.bottom + BOTTOM_OFFSET };
+    edge === 'top'
+      ? { top: insets.top + TOP_OFFSET }
+      : { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET };
 
   function undo() {
     onDismiss();

@@ -30,6 +30,7 @@ export { MonthSheet } from './MonthSheet';
 export { MoreOptions } from './MoreOptions';
 export { Note } from './Note';
 export { OptionList } from './OptionList';
+export { PickerSheet } from './PickerSheet';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SectionHeader } from './SectionHeader';

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ErrorScrollContext } from '~/components/ui/form/ErrorScrollContext';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { isTranslationKey } from '~/locales/i18n';
 
 export interface BoundFieldProps<Values extends FieldValues> {
@@ -35,6 +36,8 @@ export function Field({ label, hint, error, className = '', children }: FieldPro
   const viewRef = useRef<View>(null);
   const revealField = use(ErrorScrollContext);
   const hasError = Boolean(error);
+  const errorText = error && isTranslationKey(error) ? t(error, { defaultValue: error }) : error;
+  useAnnouncement(errorText);
 
   useEffect(() => {
     if (hasError && viewRef.current) revealField?.(viewRef.current);
@@ -49,10 +52,10 @@ export function Field({ label, hint, error, className = '', children }: FieldPro
       ) : null}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+        <View accessible role="alert" className="flex-row gap-1.5">
           <Icon name="alert-circle" size={16} color="danger" />
           <Text variant="caption" color="danger" className="flex-1">
-            {isTranslationKey(error) ? t(error, { defaultValue: error }) : error}
+            {errorText}
           </Text>
         </View>
       ) : null}

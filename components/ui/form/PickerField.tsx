@@ -8,7 +8,7 @@ import type { OptionFieldProps } from '~/components/ui/form/ChoiceField';
 import { Field, getInputBoxClass } from '~/components/ui/form/Field';
 import { FieldButton } from '~/components/ui/form/FieldButton';
 import type { OptionValue } from '~/components/ui/option';
-import { Sheet } from '~/components/ui/Sheet';
+import { PickerSheet } from '~/components/ui/PickerSheet';
 import { useTheme } from '~/contexts/ThemeContext';
 
 /** The system picker, for a field that always has a value: a wheel on iOS, a menu on Android. */
@@ -48,13 +48,12 @@ export function PickerField<Values extends FieldValues, Value extends OptionValu
         error={error}
         valueText={options.find(({ value }) => value === field.value)?.label}
         renderPicker={(close) => (
-          <Sheet
+          <PickerSheet
             title={fieldProps.label}
-            isDraggable={false}
             onClose={close}
             footer={<Button label={t('common.actions.done')} onPress={close} />}>
             <Picker {...pickerProps} itemStyle={{ color: colors.text }} />
-          </Sheet>
+          </PickerSheet>
         )}
       />
     );
