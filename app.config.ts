@@ -60,7 +60,11 @@ const plugins: Plugins = [
   'expo-router',
   'expo-apple-authentication',
   ...listGoogleSignInPlugins(),
-  ['expo-localization', { supportedLocales: Object.keys(LOCATION_TEXTS) }],
+  [
+    'expo-localization',
+    // The screens read the system language when they mount, so a change must restart the activity.
+    { supportedLocales: Object.keys(LOCATION_TEXTS), allowDynamicLocaleChangesAndroid: false },
+  ],
   [
     'expo-location',
     {

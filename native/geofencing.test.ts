@@ -34,7 +34,6 @@ beforeEach(() => jest.clearAllMocks());
 test.each([
   [{ permission: 'undetermined', canAskAgain: true }, UNDETERMINED, UNDETERMINED],
   [{ permission: 'denied', canAskAgain: false }, DENIED, UNDETERMINED],
-  [{ permission: 'whenInUse', canAskAgain: true }, GRANTED, UNDETERMINED],
   [{ permission: 'whenInUse', canAskAgain: false }, GRANTED, DENIED],
   [{ permission: 'always', isPrecise: true, isServiceEnabled: true }, GRANTED, GRANTED],
   [{ isPrecise: false }, { ...GRANTED, ios: { accuracy: 'reduced' } }, GRANTED],
@@ -43,6 +42,15 @@ test.each([
   setPermissions(foreground, background);
 
   expect(await geofencing.getAccess()).toMatchObject(expectedAccess);
+});
+
+test('only Android can prompt for the background permission after "While using"', async () => {
+  setPermissions(GRANTED, UNDETERMINED);
+
+  expect(await geofencing.getAccess()).toMatchObject({
+    permission: 'whenInUse',
+    canAskAgain: Platform.select({ android: true, ios: false }),
+  });
 });
 
 test.each([

@@ -19,9 +19,11 @@ async function getAccess(): Promise<LocationAccess> {
     Location.getBackgroundPermissionsAsync(),
     Location.hasServicesEnabledAsync(),
   ]);
+  // iOS offers the upgrade to "Always" once, and expo-location forgets that offer at each launch.
+  const canAskForBackground = Platform.OS === 'android' && background.canAskAgain;
   return {
     permission: getPermissionLevel(foreground, background),
-    canAskAgain: (foreground.granted ? background : foreground).canAskAgain,
+    canAskAgain: foreground.granted ? canAskForBackground : foreground.canAskAgain,
     isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
     isServiceEnabled,
   };
