@@ -2,6 +2,7 @@
 package taxtable
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -25,6 +26,8 @@ const earliestYear = 2000
 // Parse validates a JSON document against the TaxTable schema and the rules that a schema cannot
 // state. Its errors name the invalid field.
 func Parse(document []byte) (store.TaxTable, error) {
+	// Windows editors can prepend a byte order mark.
+	document = bytes.TrimPrefix(document, []byte("\ufeff"))
 	var fields map[string]any
 	if err := json.Unmarshal(document, &fields); err != nil {
 		return store.TaxTable{}, fmt.Errorf("the document is not a JSON object: %w", err)

@@ -69,3 +69,10 @@ func FuzzAcceptedTableIsServedInAValidForm(f *testing.F) {
 		}
 	})
 }
+
+func TestParseIgnoresAByteOrderMark(t *testing.T) {
+	table, err := Parse(append([]byte("\ufeff"), readShippedTable(t, "2026-01-01.json")...))
+
+	require.NoError(t, err)
+	assert.Equal(t, "2026-01-01", table.ValidFrom.Format(time.DateOnly))
+}
