@@ -19,7 +19,7 @@ function ErrorMessage({ error, retry }: ErrorScreenProps) {
     <Screen>
       <View role="alert" className="grow">
         <ErrorState
-          icon={cause === 'diskFull' ? 'harddisk-remove' : 'alert-circle-outline'}
+          icon={cause === 'diskFull' ? 'cellphone-information' : 'alert-circle-outline'}
           title={t(`errors.${cause}.title`)}
           message={t(`errors.${cause}.message`)}
           onRetry={retry}

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Amount, Badge, Card, Icon, Text } from '~/components/ui';
+import { KeyAmountCard } from '~/components/money/KeyAmountCard';
+import { Badge, Text } from '~/components/ui';
 import { useReceivablesSummary } from '~/hooks/home/useHomeSummary';
 import { useFormatter } from '~/hooks/useFormatter';
 
@@ -13,15 +14,11 @@ export function ReceivablesCard() {
   const { receivableCents, overdueCents, nextDueDate } = useReceivablesSummary();
 
   return (
-    <Card tone="primary" className="gap-1" onPress={() => router.push('/owed')}>
-      <View className="-mr-1.5 flex-row items-center justify-between gap-2">
-        <Text variant="label" color="textMuted" className="shrink">
-          {t('home.receivables.title')}
-        </Text>
-        <Icon name="chevron-right" />
-      </View>
-      <Amount cents={receivableCents} />
-      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
+    <KeyAmountCard
+      label={t('home.receivables.title')}
+      cents={receivableCents}
+      onPress={() => router.push('/owed')}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2">
         {overdueCents > 0 && (
           <Badge
             tone="danger"
@@ -40,6 +37,6 @@ export function ReceivablesCard() {
           </Text>
         )}
       </View>
-    </Card>
+    </KeyAmountCard>
   );
 }

@@ -34,7 +34,7 @@ interface BalanceScreenProps {
 /** Every shift, pay item and payment behind one workplace's month. */
 export function BalanceScreen({ workplaceId, month }: BalanceScreenProps) {
   const { t } = useTranslation();
-  const { formatLongDate, formatMonthTitle, formatShortDateWithYear } = useFormatter();
+  const { formatMonthTitle, formatShortDateWithYear } = useFormatter();
   const router = useRouter();
   const detail = useBalanceDetail(workplaceId, month);
   if (!detail) return <NotFoundScreen />;
@@ -71,7 +71,7 @@ export function BalanceScreen({ workplaceId, month }: BalanceScreenProps) {
       <KeyAmountCard label={t('money.pending')} cents={clampToZero(balance.pendingCents)}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="caption" color="textMuted" className="shrink">
-            {t('money.balance.dueOn', { date: formatLongDate(balance.dueDate) })}
+            {t('money.balance.dueOn', { date: formatShortDateWithYear(balance.dueDate) })}
           </Text>
           {balance.status !== 'pending' && <BalanceStatusBadge balance={balance} />}
         </View>

@@ -8,7 +8,7 @@ import { BalanceRows } from '~/components/money/BalanceRows';
 import { HistoryChart } from '~/components/money/HistoryChart';
 import { KeyAmountCard } from '~/components/money/KeyAmountCard';
 import { SettlementList } from '~/components/money/SettlementList';
-import { Banner, ListGroup, ListRow, Sheet } from '~/components/ui';
+import { Banner, ListGroup, ListRow, Sheet, Text } from '~/components/ui';
 import type { Month } from '~/domain/dates';
 import { useMonthBalances } from '~/hooks/money/useBalances';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -23,6 +23,8 @@ export function BalancesSegment({ month }: { month: Month }) {
   const balances = rows.map((row) => row.balance);
   const closeSheet = () => setOpenSheet(null);
 
+  const isForecastOnly =
+    totals.forecastCents > 0 && balances.every(({ status }) => status === 'empty');
   const optionalColumns = [
     { label: t('money.withheld'), cents: totals.withheldCents },
     { label: t('money.writtenOff'), cents: totals.writtenOffCents },
@@ -31,18 +33,29 @@ export function BalancesSegment({ month }: { month: Month }) {
 
   return (
     <>
-      <KeyAmountCard
-        label={t('money.month.pending')}
-        cents={totals.pendingCents}
-        onPress={() => setOpenSheet('pending')}>
-        <AmountColumns
-          columns={[
-            { label: t('money.expected'), cents: totals.expectedCents },
-            { label: t('money.received'), cents: totals.receivedCents, color: 'success' },
-            ...optionalColumns,
-          ]}
-        />
-      </KeyAmountCard>
+      {isForecastOnly ? (
+        <KeyAmountCard
+          label={t('money.forecast.title')}
+          cents={totals.forecastCents}
+          onPress={() => setOpenSheet('forecast')}>
+          <Text variant="caption" color="textMuted">
+            {t('money.forecast.note')}
+          </Text>
+        </KeyAmountCard>
+      ) : (
+        <KeyAmountCard
+          label={t('money.month.pending')}
+          cents={totals.pendingCents}
+          onPress={() => setOpenSheet('pending')}>
+          <AmountColumns
+            columns={[
+              { label: t('money.expected'), cents: totals.expectedCents },
+              { label: t('money.received'), cents: totals.receivedCents, color: 'success' },
+              ...optionalColumns,
+            ]}
+          />
+        </KeyAmountCard>
+      )}
       {rows.map((row) => (
         <BalanceCard key={row.balance.workplace.id} {...row} />
       ))}
@@ -58,7 +71,7 @@ export function BalancesSegment({ month }: { month: Month }) {
         />
       )}
       <ListGroup>
-        {totals.forecastCents > 0 && (
+        {totals.forecastCents > 0 && !isForecastOnly && (
           <ListRow
             icon="calendar-clock-outline"
             title={t('money.forecast.title')}

@@ -24,7 +24,7 @@ export function HourlyPayList({ workplaces }: { workplaces: WorkplaceYear[] }) {
         {workplaces.map((row) => (
           <ListRow
             key={row.workplace.id}
-            leading={<WorkplaceTile workplace={row.workplace} size={32} />}
+            leading={<WorkplaceTile workplace={row.workplace} />}
             title={row.workplace.name}
             subtitle={formatWork(row.totals.counted)}
             amount={

@@ -22,11 +22,11 @@ export function KeyAmountCard({
   return (
     <Card tone={tone} onPress={onPress} className="gap-3">
       <View>
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="-mr-1.5 flex-row items-center justify-between gap-2">
           <Text variant="label" color="textMuted" className="shrink">
             {label}
           </Text>
-          {onPress && <Icon name="chevron-right" size={20} color="textMuted" />}
+          {onPress && <Icon name="chevron-right" color="textMuted" />}
         </View>
         <Amount cents={cents} variant={tone === 'primary' ? 'display' : 'title'} />
       </View>

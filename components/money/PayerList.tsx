@@ -37,11 +37,13 @@ export function PayerList({ payers }: { payers: PayerIncome[] }) {
       {payers.map((payer) => (
         <Card key={payer.workplace.id} onPress={() => setOpenPayer(payer)} className="gap-3">
           <View className="flex-row items-center gap-3">
-            <WorkplaceTile workplace={payer.workplace} size={32} />
+            <WorkplaceTile workplace={payer.workplace} />
             <Text weight="medium" numberOfLines={2} className="flex-1">
               {payer.workplace.name}
             </Text>
-            <Icon name="chevron-right" size={20} color="textMuted" />
+            <View className="-mr-1.5">
+              <Icon name="chevron-right" color="textMuted" />
+            </View>
           </View>
           <AmountColumns
             columns={[

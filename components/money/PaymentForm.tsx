@@ -71,7 +71,6 @@ export function PaymentForm({ defaultValues, payment }: PaymentFormProps) {
         label={t('money.payment.month')}
         onValueChange={state.resetTargets}
       />
-      <OtherMonthsField targets={state.otherTargets} onValueChange={state.resetRemainder} />
       <View className="gap-1">
         <AmountField
           control={control}
@@ -94,6 +93,7 @@ export function PaymentForm({ defaultValues, payment }: PaymentFormProps) {
           </View>
         )}
       </View>
+      <OtherMonthsField targets={state.otherTargets} onValueChange={state.resetRemainder} />
       <RemainderFields remainderCents={state.remainderCents} />
       <DateField control={control} name="receivedOn" label={t('money.payment.receivedOn')} />
       {allocations.length > 1 && (

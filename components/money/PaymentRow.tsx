@@ -25,7 +25,7 @@ export function PaymentRow({ title, payment, detail, onPress }: PaymentRowProps)
   return (
     <AmountRow
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join('\n')}
       cents={amountCents}
       hasChevron={onPress !== undefined}
       onPress={onPress}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { OnboardingIllustration } from '~/components/onboarding/OnboardingIllustration';
 import { IconTile, ProgressBar, Screen, Text, type IconName } from '~/components/ui';
 
 const STEP_NAMES = ['location', 'notifications', 'workplace'] as const;
 const POINT_KEYS = ['first', 'second', 'third'] as const;
+/** On a shorter screen, a banner replaces the illustration. */
+const MIN_HEIGHT_FOR_BOTH = 800;
 
 type StepName = (typeof STEP_NAMES)[number];
 
@@ -40,6 +42,7 @@ interface OnboardingStepProps {
 export function OnboardingStep({ name, banner, footer }: OnboardingStepProps) {
   const { t } = useTranslation();
   const stepNumber = STEP_NAMES.indexOf(name) + 1;
+  const { height } = useWindowDimensions();
   const icons = STEP_ICONS[name];
 
   return (
@@ -52,7 +55,8 @@ export function OnboardingStep({ name, banner, footer }: OnboardingStepProps) {
           label={t('onboarding.progress', { step: stepNumber, total: STEP_NAMES.length })}
         />
       </View>
-      {banner || (
+      {banner}
+      {(!banner || height >= MIN_HEIGHT_FOR_BOTH) && (
         <OnboardingIllustration
           icon={icons.example}
           title={t(`onboarding.${name}.exampleTitle`)}

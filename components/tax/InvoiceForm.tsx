@@ -110,6 +110,7 @@ export function InvoiceForm({ invoice }: InvoiceFormProps) {
           suffix="%"
         />
         <ChipGroup
+          isScrollable
           label={t('tax.invoice.ratePresets')}
           options={RATE_PRESETS.map(({ key, ratePct }) => ({
             value: formatRate(ratePct),

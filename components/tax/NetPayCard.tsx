@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { KeyAmountCard } from '~/components/money/KeyAmountCard';
 import { Legend } from '~/components/money/Legend';
 import { useTheme } from '~/contexts/ThemeContext';
-import { sumCents } from '~/domain/money';
 import type { Payslip } from '~/domain/tax/payslip';
 import { isPublicScheme } from '~/domain/tax/socialSecurity';
+import { toPercentages } from '~/utils/toPercentages';
 
 /** The net pay, and how the gross divides between it and each deduction. */
 export function NetPayCard({ payslip, label }: { payslip: Payslip; label: string }) {
@@ -33,13 +33,10 @@ export function NetPayCard({ payslip, label }: { payslip: Payslip; label: string
     },
   ].filter((share) => share.cents > 0);
 
-  // Differences of the rounded running total add up to exactly 100.
-  const sumShares = (count: number) => sumCents(shares.slice(0, count).map(({ cents }) => cents));
-  const getRunningPercent = (count: number) =>
-    Math.round((sumShares(count) / sumShares(shares.length)) * 100);
+  const percentages = toPercentages(shares.map(({ cents }) => cents));
   const entries = shares.map((share, index) => ({
     ...share,
-    label: `${share.name} ${getRunningPercent(index + 1) - getRunningPercent(index)}%`,
+    label: `${share.name} ${percentages[index]}%`,
   }));
 
   return (

@@ -81,6 +81,7 @@ export function PayItemForm({ month, workplaceId, workplaces = [], item }: PayIt
           <WorkplaceField control={control} name="workplaceId" workplaces={workplaces} />
           <Field label={t('tax.payItem.presets')}>
             <ChipGroup
+              isScrollable
               label={t('tax.payItem.presets')}
               options={PRESET_KEYS.map((key) => ({ value: key, label: getPresetName(key) }))}
               value={PRESET_KEYS.find((key) => getPresetName(key) === name)}

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountColumns } from '~/components/money/AmountColumns';
 import { AmountRow } from '~/components/money/AmountRow';
@@ -100,17 +99,14 @@ export function SelfEmployedSegment({ month }: { month: Month }) {
           value={totals.slipsPaidCents}
           max={totals.estimatedTaxCents}
         />
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-          <View className="shrink">
-            <AmountColumns
-              columns={[
-                { label: t('tax.selfEmployed.invoiced'), cents: totals.invoicedCents },
-                { label: t('tax.selfEmployed.slipsPaid'), cents: totals.slipsPaidCents },
-              ]}
-            />
-          </View>
-          <RemainingTaxBadge totals={totals} />
-        </View>
+
+        <AmountColumns
+          columns={[
+            { label: t('tax.selfEmployed.invoiced'), cents: totals.invoicedCents },
+            { label: t('tax.selfEmployed.slipsPaid'), cents: totals.slipsPaidCents },
+          ]}
+        />
+        <RemainingTaxBadge totals={totals} />
       </KeyAmountCard>
       <SectionHeader
         title={t('tax.invoice.list')}

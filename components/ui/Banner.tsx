@@ -68,9 +68,11 @@ export function Banner({
       onPress={() => onPress()}
       className={`${bannerClass} active:opacity-70`}>
       {content}
-      <View className="-mr-1.5 justify-center">
-        <Icon name="chevron-right" color={color} />
-      </View>
+      {!actionLabel && (
+        <View className="-mr-1.5 justify-center">
+          <Icon name="chevron-right" color={color} />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -1,8 +1,11 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View, type DimensionValue } from 'react-native';
 
 import { Icon, type IconName } from '~/components/ui/Icon';
 import type { ChoiceProps, OptionValue } from '~/components/ui/option';
 import { Text } from '~/components/ui/Text';
+
+/** Leaves the next chip partly visible on a 320-point screen. */
+const SCROLLING_CHIP_MAX_WIDTH = 240;
 
 interface ChipProps {
   label: string;
@@ -11,6 +14,7 @@ interface ChipProps {
   isSelected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
+  maxWidth?: DimensionValue;
 }
 
 /** The 44-point target includes the vertical gap between rows, so parents add only `gap-x-2`. */
@@ -21,6 +25,7 @@ export function Chip({
   isSelected = false,
   role = 'button',
   accessibilityLabel = label,
+  maxWidth = '100%',
 }: ChipProps) {
   const color = isSelected ? 'primaryText' : 'text';
   return (
@@ -29,7 +34,8 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-w-[44px] max-w-full py-[3px] active:opacity-60">
+      className="min-w-[44px] py-[3px] active:opacity-60"
+      style={{ maxWidth }}>
       <View
         className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -64,6 +70,7 @@ export function ChipGroup<Value extends OptionValue>({
           role="radio"
           label={option.label}
           icon={option.icon}
+          maxWidth={isScrollable ? SCROLLING_CHIP_MAX_WIDTH : undefined}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useTitleWidth } from '~/components/ui/useTitleWidth';
 
 const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 py-3';
 
@@ -39,11 +40,12 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !isDestructive,
   accessibilityLabel,
 }: ListRowProps) {
+  const titleWidth = useTitleWidth(title);
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primaryText'} />)}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-[96px]">
+        <View className="shrink grow" style={{ flexBasis: titleWidth }}>
           <Text
             weight={isBold ? 'bold' : leading ? 'medium' : 'regular'}
             color={isDestructive ? 'danger' : 'text'}>

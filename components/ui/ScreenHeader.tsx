@@ -54,7 +54,7 @@ export function ScreenHeader({
             weight="bold"
             role="heading"
             maxFontSizeMultiplier={1.5}
-            numberOfLines={3}>
+            numberOfLines={overline ? 2 : 3}>
             {title}
           </Text>
         ) : null}

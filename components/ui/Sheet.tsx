@@ -37,6 +37,8 @@ export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps
         backgroundColor: colors.background,
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,
+        // In the dark theme, the dimmed screen is almost the colour of the sheet.
+        boxShadow: `0 0 0 1px ${colors.border}`,
       }}
       indicatorStyle={{ width: 36, height: 4, marginTop: 8, backgroundColor: colors.border }}
       ExtraOverlayComponent={<ToastOutlet edge="top" />}>

@@ -1,5 +1,8 @@
+const { expect } = require('@playwright/test');
+
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
-const COLOR_SCHEMES = ['light', 'dark'];
+const BACKGROUND_COLORS = { light: 'rgb(255, 255, 255)', dark: 'rgb(18, 18, 18)' };
+const COLOR_SCHEMES = Object.keys(BACKGROUND_COLORS);
 const MAX_FULL_HEIGHT = 3600;
 const QUIET_PERIOD_MS = 100;
 
@@ -32,10 +35,27 @@ function measureHiddenHeight(page) {
   });
 }
 
+/** react-native-web misses a change that arrives during a render, so a missed one is repeated. */
+async function setColorScheme(page, colorScheme) {
+  const background = page.locator('#root .bg-background').first();
+  let isRepeated = false;
+  await expect(async () => {
+    if (isRepeated) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'light' ? 'dark' : 'light' });
+      await waitForStableLayout(page);
+    }
+    isRepeated = true;
+    await page.emulateMedia({ colorScheme });
+    await expect(background).toHaveCSS('background-color', BACKGROUND_COLORS[colorScheme], {
+      timeout: 2000,
+    });
+  }).toPass();
+}
+
 async function captureColorSchemes(page, viewport, getFilePath) {
   await page.setViewportSize(viewport);
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await waitForStableLayout(page);
     await page.screenshot({ path: getFilePath(colorScheme) });
   }

@@ -86,8 +86,28 @@ describe('Expected × Received', () => {
       },
     });
     expect(getRow(/Pending this month/)).toHaveTextContent(/ExpectedR\$ 1,500/);
-    expect(getRow(/Still to come/)).toHaveTextContent(/R\$ 3,000.00/);
+    expect(getRow(/Not yet worked/)).toHaveTextContent(/R\$ 3,000.00/);
     expect(screen.getByText('R$ 1,500 in 1 shift to review')).toBeOnTheScreen();
+  });
+
+  test('a future month leads with its forecast', async () => {
+    await renderApp({
+      path: '/money?month=2026-12',
+      seed: (context) => insertSalariedWorkplace(context),
+    });
+    expect(getRow(/^Not yet worked/)).toHaveTextContent(/R\$ 12,000.00/);
+    expect(getRow(/Hospital São Lucas/)).toHaveTextContent(/R\$ 12,000.00Not yet worked/);
+  });
+
+  test('a settled row shows the amount received', async () => {
+    await renderApp({
+      path: '/money',
+      seed(context) {
+        const workplace = insertWorkedShifts(context, ['2026-10-05']);
+        insertPayment(context, workplace, { amountCents: 150_000 });
+      },
+    });
+    expect(getRow(/UPA Vila Mariana/)).toHaveTextContent(/1 shiftR\$ 1,500.00.*Settled/);
   });
 
   test('the chart reads as text', async () => {
