@@ -1,10 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '~/domain/dates';
+import { DataRevisionProvider } from '~/contexts/DataRevisionContext';
 import type { AccountStore } from '~/services/accountStore';
-
-export const DATABASE_QUERY_KEY = 'database';
 
 const AccountStoreContext = createContext<AccountStore | null>(null);
 
@@ -20,28 +18,13 @@ export function AccountStoreProvider({
 }: PropsWithChildren<{ store: AccountStore }>) {
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => {
-    function refreshQueries() {
-      const queryKey = [DATABASE_QUERY_KEY];
-      // Inactive results are dropped so that no screen opens with an outdated amount.
-      queryClient.removeQueries({ queryKey, type: 'inactive' });
-      queryClient.invalidateQueries({ queryKey });
-    }
-    store.changeListeners.add(refreshQueries);
-    // Due dates, review cases and plan expiry also change with time alone.
-    const unsubscribe = store.adapters.device.onForeground(refreshQueries);
-    const interval = setInterval(refreshQueries, MINUTE_MS);
-    return () => {
-      store.changeListeners.delete(refreshQueries);
-      unsubscribe();
-      clearInterval(interval);
-      queryClient.clear();
-    };
-  }, [store, queryClient]);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
     <AccountStoreContext value={store}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <DataRevisionProvider store={store}>{children}</DataRevisionProvider>
+      </QueryClientProvider>
     </AccountStoreContext>
   );
 }

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
+import { useLanguage } from '~/contexts/LanguageContext';
 import { createFormatter, type Formatter } from '~/utils/format';
 
 const portugueseFormatter = createFormatter('pt-BR');
 const englishFormatter = createFormatter('en');
 
 export function useFormatter(): Formatter {
-  const { i18n } = useTranslation();
-  return i18n.language === 'en' ? englishFormatter : portugueseFormatter;
+  return useLanguage().language === 'en' ? englishFormatter : portugueseFormatter;
 }

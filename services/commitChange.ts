@@ -9,13 +9,18 @@ export interface CommittedChange<Result> {
   deviceSynced: Promise<void>;
 }
 
-/** The one write path: runs the synchronous `applyChange` in a transaction and publishes it. */
+/**
+ * The one write path: runs the synchronous `applyChange` in a transaction and publishes it.
+ * `waitBeforeSync` postpones the device's update, which reads the whole history.
+ */
 export function commitChange<Result>(
   store: AccountStore,
-  applyChange: (context: DatabaseContext) => Result
+  applyChange: (context: DatabaseContext) => Result,
+  waitBeforeSync?: () => Promise<void>
 ): CommittedChange<Result> {
   const context = createDatabaseContext(store.database, store.adapters);
   const result = runTransaction(store.database, () => applyChange(context));
   store.changeListeners.forEach((listener) => listener());
-  return { result, deviceSynced: syncDevice(store) };
+  const deviceSynced = waitBeforeSync?.().then(() => syncDevice(store)) ?? syncDevice(store);
+  return { result, deviceSynced };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { ClipPath, Defs, G, Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { Legend } from '~/components/money/Legend';
 import { Card, Text } from '~/components/ui';
@@ -14,6 +14,7 @@ const COLUMN_WIDTH = 26;
 const BAR_WIDTH = 16;
 const CHART_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 2;
+const MONTH_LABEL_STYLE = { fontSize: 10 };
 
 interface HistoryChartProps {
   history: { month: Month; totals: BalanceTotals }[];
@@ -25,6 +26,31 @@ function listSegmentAmounts(totals: BalanceTotals): number[] {
 }
 
 const sumAmounts = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
+
+interface Bar {
+  x: number;
+  /** One per series. */
+  heights: number[];
+}
+
+function renderOutline({ x, heights }: Bar) {
+  const height = Math.max(sumAmounts(heights), MIN_BAR_HEIGHT);
+  const y = CHART_HEIGHT - height;
+  return (
+    <Rect key={x} x={x} y={y} width={BAR_WIDTH} height={height} rx={Math.min(4, height / 2)} />
+  );
+}
+
+/** One path holds the series' segment of every bar, because each SVG element is a native view. */
+function traceSeries(bars: Bar[], seriesIndex: number): string {
+  return bars
+    .map(({ x, heights }) => {
+      const top = CHART_HEIGHT - sumAmounts(heights.slice(0, seriesIndex + 1));
+      const bottom = CHART_HEIGHT - sumAmounts(heights.slice(0, seriesIndex));
+      return `M${x} ${top}h${BAR_WIDTH}V${bottom}H${x}Z`;
+    })
+    .join('');
+}
 
 /** One stacked bar per month. Screen readers get every month's figures as text. */
 export function HistoryChart({ history }: HistoryChartProps) {
@@ -50,34 +76,10 @@ export function HistoryChart({ history }: HistoryChartProps) {
     })
   );
 
-  function renderBar({ month, totals }: HistoryChartProps['history'][number], index: number) {
-    const amounts = listSegmentAmounts(totals);
-    const height = Math.max(scaleAmount(sumAmounts(amounts)), MIN_BAR_HEIGHT);
-    const column = { x: index * COLUMN_WIDTH + (COLUMN_WIDTH - BAR_WIDTH) / 2, width: BAR_WIDTH };
-    const outline = { ...column, y: CHART_HEIGHT - height, height, rx: Math.min(4, height / 2) };
-    return (
-      <G key={month}>
-        <Defs>
-          <ClipPath id={`bar-${month}`}>
-            <Rect {...outline} />
-          </ClipPath>
-        </Defs>
-        <Rect {...outline} fill={colors.border} />
-        <G clipPath={`url(#bar-${month})`}>
-          {series.map(({ label, color, opacity }, seriesIndex) => (
-            <Rect
-              key={label}
-              {...column}
-              y={CHART_HEIGHT - scaleAmount(sumAmounts(amounts.slice(0, seriesIndex + 1)))}
-              height={scaleAmount(amounts[seriesIndex] ?? 0)}
-              fill={color}
-              opacity={opacity}
-            />
-          ))}
-        </G>
-      </G>
-    );
-  }
+  const bars = history.map(({ totals }, index) => ({
+    x: index * COLUMN_WIDTH + (COLUMN_WIDTH - BAR_WIDTH) / 2,
+    heights: listSegmentAmounts(totals).map(scaleAmount),
+  }));
 
   return (
     <Card className="gap-3">
@@ -92,7 +94,15 @@ export function HistoryChart({ history }: HistoryChartProps) {
       <View accessible role="img" aria-label={monthTexts.join(' ')} className="gap-1">
         <View style={{ aspectRatio: chartWidth / CHART_HEIGHT }}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${chartWidth} ${CHART_HEIGHT}`}>
-            {history.map(renderBar)}
+            <Defs>
+              <ClipPath id="history-bars">{bars.map(renderOutline)}</ClipPath>
+            </Defs>
+            <G clipPath="url(#history-bars)">
+              <Rect width={chartWidth} height={CHART_HEIGHT} fill={colors.border} />
+              {series.map(({ label, color, opacity }, index) => (
+                <Path key={label} d={traceSeries(bars, index)} fill={color} opacity={opacity} />
+              ))}
+            </G>
           </Svg>
         </View>
         <View className="flex-row">
@@ -105,7 +115,7 @@ export function HistoryChart({ history }: HistoryChartProps) {
               allowFontScaling={false}
               numberOfLines={1}
               className="flex-1 text-center"
-              style={{ fontSize: 10 }}>
+              style={MONTH_LABEL_STYLE}>
               {formatShortMonthName(month)}
             </Text>
           ))}

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { ColorToken } from '~/constants/colors';
 import { useTheme } from '~/contexts/ThemeContext';
@@ -12,8 +13,8 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps) {
   return (
     <MaterialCommunityIcons aria-hidden name={name} size={size} color={useTheme().colors[color]} />
   );
-}
+});

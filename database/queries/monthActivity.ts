@@ -1,6 +1,7 @@
 import { and, between, count, isNull, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { prepareOnce } from '~/database/prepareOnce';
 import { payments, shifts } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import type { Month } from '~/domain/dates';
@@ -10,7 +11,7 @@ import { getStatusGroup } from '~/domain/shifts/shift';
 
 const sumCentsColumn = (column: SQLiteColumn) => sql`sum(${column})`.mapWith(toCents);
 
-function sumShifts(database: AppDatabase, fromMonth: Month, toMonth: Month) {
+const getShiftSumsQuery = prepareOnce((database) => {
   const month = sql<Month>`substr(${shifts.startDate}, 1, 7)`;
   return database
     .select({
@@ -25,16 +26,16 @@ function sumShifts(database: AppDatabase, fromMonth: Month, toMonth: Month) {
     .from(shifts)
     .where(
       and(
-        between(shifts.startDate, `${fromMonth}-01`, `${toMonth}-31`),
+        between(shifts.startDate, sql.placeholder('fromDate'), sql.placeholder('toDate')),
         isNull(shifts.transferredTo)
       )
     )
     .groupBy(month, shifts.workplaceId, shifts.status, shifts.needsConfirmation)
-    .all();
-}
+    .prepare();
+});
 
-function sumPayments(database: AppDatabase, fromMonth: Month, toMonth: Month) {
-  return database
+const getPaymentSumsQuery = prepareOnce((database) =>
+  database
     .select({
       workplaceId: payments.workplaceId,
       month: payments.month,
@@ -43,10 +44,10 @@ function sumPayments(database: AppDatabase, fromMonth: Month, toMonth: Month) {
       writtenOffCents: sumCentsColumn(payments.writtenOffCents),
     })
     .from(payments)
-    .where(between(payments.month, fromMonth, toMonth))
+    .where(between(payments.month, sql.placeholder('fromMonth'), sql.placeholder('toMonth')))
     .groupBy(payments.month, payments.workplaceId)
-    .all();
-}
+    .prepare()
+);
 
 /** Returns the sums by month, then by workplace id. Months without a record are absent. */
 export function readMonthActivity(database: AppDatabase, fromMonth: Month, toMonth: Month) {
@@ -59,12 +60,14 @@ export function readMonthActivity(database: AppDatabase, fromMonth: Month, toMon
     return activity;
   }
 
-  for (const row of sumShifts(database, fromMonth, toMonth)) {
+  const dateRange = { fromDate: `${fromMonth}-01`, toDate: `${toMonth}-31` };
+  for (const row of getShiftSumsQuery(database).all(dateRange)) {
     const activity = getActivity(row.month, row.workplaceId);
     const group = getStatusGroup(row);
     activity[group] = sumShiftTotals([activity[group], row]);
   }
-  for (const { month, workplaceId, ...totals } of sumPayments(database, fromMonth, toMonth)) {
+  const paymentSums = getPaymentSumsQuery(database).all({ fromMonth, toMonth });
+  for (const { month, workplaceId, ...totals } of paymentSums) {
     Object.assign(getActivity(month, workplaceId), totals);
   }
   return activityByMonth;

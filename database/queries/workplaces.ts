@@ -1,14 +1,20 @@
+import { prepareOnce } from '~/database/prepareOnce';
 import { payTerms, workplaces } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 
+const getTermsQuery = prepareOnce((database) =>
+  database.select().from(payTerms).orderBy(payTerms.validFromMonth).prepare()
+);
+
+const getWorkplacesQuery = prepareOnce((database) =>
+  database.select().from(workplaces).orderBy(workplaces.createdAt, workplaces.id).prepare()
+);
+
 /** Returns active and archived workplaces, oldest first. */
 export function listWorkplaces(database: AppDatabase): WorkplaceWithTerms[] {
-  const termsRows = database.select().from(payTerms).orderBy(payTerms.validFromMonth).all();
-  return database
-    .select()
-    .from(workplaces)
-    .orderBy(workplaces.createdAt, workplaces.id)
+  const termsRows = getTermsQuery(database).all();
+  return getWorkplacesQuery(database)
     .all()
     .map((workplace) => ({
       ...workplace,

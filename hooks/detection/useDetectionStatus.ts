@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { DATABASE_QUERY_KEY, useAccountStore } from '~/contexts/AccountStoreContext';
+import { useAccountStore } from '~/contexts/AccountStoreContext';
+import { DEVICE_QUERY_KEY } from '~/contexts/DataRevisionContext';
 import { getDetectionStatus, isMonitored } from '~/domain/detection/detectionStatus';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 import { reregisterGeofences } from '~/services/detection/syncGeofences';
@@ -12,7 +13,7 @@ export function useDetectionStatus() {
   const monitoredCount = useWorkplaces().filter(isMonitored).length;
   // Under this key the access is read again on every foreground and once a minute.
   const { data: access, refetch } = useQuery({
-    queryKey: [DATABASE_QUERY_KEY, 'locationAccess'],
+    queryKey: [DEVICE_QUERY_KEY, 'locationAccess'],
     queryFn: () => geofencing.getAccess(),
   });
   const status = access && getDetectionStatus(access, monitoredCount);

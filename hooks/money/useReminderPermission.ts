@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { DATABASE_QUERY_KEY, useAccountStore } from '~/contexts/AccountStoreContext';
+import { useAccountStore } from '~/contexts/AccountStoreContext';
+import { DEVICE_QUERY_KEY } from '~/contexts/DataRevisionContext';
 import { syncDevice } from '~/services/syncDevice';
 
 export function useReminderPermission() {
@@ -8,7 +9,7 @@ export function useReminderPermission() {
   const { notifier, device } = store.adapters;
   // Under this key the permission is read again on every foreground.
   const { data: hasPermission = true, refetch } = useQuery({
-    queryKey: [DATABASE_QUERY_KEY, 'reminderPermission'],
+    queryKey: [DEVICE_QUERY_KEY, 'reminderPermission'],
     queryFn: () => notifier.hasPermission(),
   });
 

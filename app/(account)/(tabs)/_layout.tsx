@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TabScene } from '~/components/account/TabScene';
 import { Icon, Text } from '~/components/ui';
+import { useIsLaunchSettled } from '~/hooks/useIsLaunchSettled';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -16,10 +18,14 @@ const TABS = [
 export default function TabsLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLaunchSettled = useIsLaunchSettled();
 
   return (
     <Tabs
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       screenOptions={{
+        // The launch mounts one tab. The others follow, so that a first visit mounts nothing.
+        lazy: !isLaunchSettled,
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },

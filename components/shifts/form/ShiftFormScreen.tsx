@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftProcedures } from '~/components/procedures/DraftProcedures';
 import { KindFields } from '~/components/shifts/form/KindFields';
+import { OptionalShiftFields } from '~/components/shifts/form/OptionalShiftFields';
 import { RecurrenceSection } from '~/components/shifts/form/RecurrenceSection';
 import { ScheduleFields } from '~/components/shifts/form/ScheduleFields';
 import { ShiftConflicts } from '~/components/shifts/form/ShiftConflicts';
@@ -15,7 +16,7 @@ import {
 import { SplitField } from '~/components/shifts/form/SplitField';
 import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
 import { useShiftForm } from '~/components/shifts/form/useShiftForm';
-import { AmountField, ChoiceField, FormScreen, MoreOptions, TextField } from '~/components/ui';
+import { ChoiceField, FormScreen } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 import type { Schedule } from '~/domain/shifts/schedule';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
@@ -34,7 +35,6 @@ export function ShiftFormScreen({ baseValues, detail }: ShiftFormScreenProps) {
   const activeWorkplaces = useActiveWorkplaces();
   const state = useShiftForm(baseValues, detail);
   const { form, values, workplace, preview, isRepeating } = state;
-  const { errors } = form.formState;
   const isOpen = detail?.shift.status === 'open';
   const isNewSeries = isRepeating && !detail;
   const error = preview?.error ?? null;
@@ -98,19 +98,10 @@ export function ShiftFormScreen({ baseValues, detail }: ShiftFormScreenProps) {
           onChange={(procedures) => setFormValues(form, { procedures })}
         />
       )}
-      <MoreOptions
-        label={t('shifts.form.moreOptions')}
+      <OptionalShiftFields
+        state={state}
         isInitiallyOpen={baseValues.notes !== '' || baseValues.amountOverride !== ''}
-        hasError={Boolean(errors.amountOverride ?? errors.notes)}>
-        <AmountField
-          control={form.control}
-          name="amountOverride"
-          label={t(isRepeating ? 'shifts.form.overrideEach' : 'shifts.form.override')}
-          hint={t('shifts.form.overrideHint')}
-          placeholder={t('shifts.form.overridePlaceholder')}
-        />
-        <TextField control={form.control} name="notes" label={t('shifts.form.notes')} multiline />
-      </MoreOptions>
+      />
       {!detail && <StartNowShortcut state={state} />}
     </FormScreen>
   );

@@ -17,7 +17,7 @@ import { followsSeries } from '~/domain/shifts/shiftState';
 import { useChooseScope } from '~/hooks/shifts/useChooseScope';
 import { useReadShiftPreview, useShiftPreview } from '~/hooks/shifts/useShiftPreview';
 import { useCommitChange } from '~/hooks/useCommitChange';
-import { useGoBack } from '~/hooks/useGoBack';
+import { useLeaveSavedForm } from '~/hooks/useGoBack';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 import type { ShiftPreview } from '~/services/shifts/previewShift';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
@@ -30,7 +30,7 @@ export type ShiftFormState = ReturnType<typeof useShiftForm>;
 /** Fields that the user has not changed follow `baseValues`, which detection may update. */
 export function useShiftForm(baseValues: ShiftFormValues, detail: ShiftDetail | undefined) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
+  const leaveSavedForm = useLeaveSavedForm();
   const { showToast } = useToast();
   const { commitWithUndo } = useCommitChange();
   const chooseScope = useChooseScope();
@@ -105,7 +105,7 @@ export function useShiftForm(baseValues: ShiftFormValues, detail: ShiftDetail | 
       return false;
     }
     setSavedPreview(preview);
-    goBack();
+    leaveSavedForm();
     return true;
   }
 
