@@ -1,11 +1,12 @@
 package api
 
 import (
-	"crypto/rand"
 	"fmt"
 	"log/slog"
+	"math/rand/v2"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 	"time"
 
 	"rendeu/server/internal/logging"
@@ -16,7 +17,7 @@ import (
 func (s *Server) observeRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		startedAt := time.Now()
-		requestID := rand.Text()
+		requestID := strconv.FormatUint(rand.Uint64(), 36) //nolint:gosec // A request ID is not a secret.
 		writer.Header().Set("X-Request-Id", requestID)
 		ctx := logging.WithRequestID(request.Context(), requestID)
 		request = request.WithContext(ctx)

@@ -3,7 +3,6 @@ package api
 import (
 	"context"
 	"net/http"
-	"strconv"
 	"strings"
 
 	"rendeu/server/internal/oapi"
@@ -43,7 +42,6 @@ func (r documentResponse) VisitGetLatestTaxTableResponse(writer http.ResponseWri
 		return nil
 	}
 	header.Set("Content-Type", "application/json")
-	header.Set("Content-Length", strconv.Itoa(len(r.document.Body)))
 	_, err := writer.Write(r.document.Body)
 	return err
 }

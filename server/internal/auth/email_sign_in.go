@@ -64,10 +64,10 @@ func (s *EmailSignIn) RequestCode(ctx context.Context, address string, language 
 }
 
 func (s *EmailSignIn) reserveCode(ctx context.Context, email string) (pending pendingCode, err error) {
-	if err := s.hasher.enterQueue(); err != nil {
+	if err := s.hasher.acquireSlot(ctx); err != nil {
 		return pending, err
 	}
-	defer s.hasher.leaveQueue()
+	defer s.hasher.releaseSlot()
 
 	sends, err := s.store.ListEmailCodes(ctx, email, maxSendsPerDay)
 	if err != nil {
@@ -120,10 +120,10 @@ func (s *EmailSignIn) VerifyCode(ctx context.Context, address, code string) (acc
 
 // attemptCode counts the attempt before it compares, so that concurrent guesses share the limit.
 func (s *EmailSignIn) attemptCode(ctx context.Context, email, code string) (codeID int64, err error) {
-	if err := s.hasher.enterQueue(); err != nil {
+	if err := s.hasher.acquireSlot(ctx); err != nil {
 		return 0, err
 	}
-	defer s.hasher.leaveQueue()
+	defer s.hasher.releaseSlot()
 
 	delivered, err := s.store.GetDeliveredEmailCode(ctx, email)
 	if err == nil {

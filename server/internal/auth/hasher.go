@@ -12,15 +12,16 @@ import (
 )
 
 const (
-	// At about 60 ms a hash, a full queue drains in about 2 s.
-	queueLengthPerProcessor = 32
-	overloadRetryDelay      = 2 * time.Second
+	// The extra slots keep every processor busy while other sign-ins wait for MySQL.
+	slotsPerProcessor  = 4
+	slotTimeout        = 3 * time.Second
+	overloadRetryDelay = 2 * time.Second
 )
 
 // hasher runs one bcrypt computation per processor, so that sign-ins cannot starve other requests.
 type hasher struct {
 	cost    int
-	queue   *semaphore.Weighted
+	slots   *semaphore.Weighted
 	workers *semaphore.Weighted
 }
 
@@ -28,21 +29,23 @@ func newHasher(cost int) *hasher {
 	processorCount := int64(runtime.GOMAXPROCS(0))
 	return &hasher{
 		cost:    cost,
-		queue:   semaphore.NewWeighted(processorCount * queueLengthPerProcessor),
+		slots:   semaphore.NewWeighted(processorCount * slotsPerProcessor),
 		workers: semaphore.NewWeighted(processorCount),
 	}
 }
 
-// enterQueue refuses at once when the queue is full. Callers enter before they record a send or an
-// attempt, so that an overload uses up neither.
-func (h *hasher) enterQueue() error {
-	if !h.queue.TryAcquire(1) {
+// acquireSlot refuses a caller that has waited for slotTimeout. Callers acquire a slot before they
+// record a send or an attempt, so that an overload uses up neither.
+func (h *hasher) acquireSlot(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, slotTimeout)
+	defer cancel()
+	if h.slots.Acquire(ctx, 1) != nil {
 		return &domain.RetryError{Cause: domain.ErrRateLimited, RetryAfter: overloadRetryDelay}
 	}
 	return nil
 }
 
-func (h *hasher) leaveQueue() { h.queue.Release(1) }
+func (h *hasher) releaseSlot() { h.slots.Release(1) }
 
 func (h *hasher) hashCode(ctx context.Context, code string) ([]byte, error) {
 	if err := h.workers.Acquire(ctx, 1); err != nil {

@@ -10,7 +10,7 @@ import (
 
 func TestNormalizeEmailReturnsTheCanonicalForm(t *testing.T) {
 	for input, expected := range map[string]string{
-		"\tAna@Example.COM\n": "ana@example.com",
+		"\tAna@Example.COM\n":      "ana@example.com",
 		"JOÃO@example.com":         "joão@example.com",
 		"joa\u0303o@example.com":   "joão@example.com",
 		"ana.s+tag@example.com.br": "ana.s+tag@example.com.br",
