@@ -1,12 +1,11 @@
 const { defineConfig } = require('@playwright/test');
 
+const { MYSQL_DSN } = require('./e2e/support/database');
 const { launchOptions, PHONE_VIEWPORT } = require('./e2e/support/preview');
 
 const API_ADDRESS = '127.0.0.1:18080';
 const PREVIEW_PORT = 18081;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
-
-const mysqlDsn = process.env.MYSQL_DSN ?? 'root@tcp(127.0.0.1:3306)/';
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -43,7 +42,7 @@ module.exports = defineConfig({
       timeout: 600_000,
       env: {
         HTTP_ADDRESS: API_ADDRESS,
-        MYSQL_DSN: mysqlDsn.replace(/\/\w*(?=\?|$)/, '/rendeu_e2e'),
+        MYSQL_DSN,
       },
     },
     {
