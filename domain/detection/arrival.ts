@@ -6,10 +6,9 @@ import type {
   PresenceState,
 } from '~/domain/detection/detectionState';
 import { isInMatchWindow, matchPlannedShift } from '~/domain/detection/plannedShifts';
-import { findPreviousShift, getShiftTerms, listClosedShifts } from '~/domain/detection/shiftTimes';
+import { findPreviousShift, hasFlatPay, listClosedShifts } from '~/domain/detection/shiftTimes';
 import { LOST_EXIT_MS, REENTRY_WINDOW_MS } from '~/domain/detection/thresholds';
 import { createShiftData, type ShiftData } from '~/domain/shifts/shift';
-import { isFlatPay } from '~/domain/workplaces/payTerms';
 
 function isReentry({ exitedAt }: PresenceState, at: Instant): boolean {
   return exitedAt !== null && at - exitedAt <= REENTRY_WINDOW_MS;
@@ -36,7 +35,7 @@ function findShiftToReopen(state: DetectionState, at: Instant): ShiftData | unde
   if (!previous || previous.endTyped) return undefined;
   if (isReentry(presence, at) && previous.end === presence.exitedAt) return previous;
 
-  const isBreak = isFlatPay(getShiftTerms(previous, workplace)) && isInMatchWindow(previous, at);
+  const isBreak = hasFlatPay(previous, workplace) && isInMatchWindow(previous, at);
   // An arrival for the next planned shift is no evidence for an unconfirmed one.
   const isForNextShift = previous.needsConfirmation && matchPlannedShift(state, at) !== undefined;
   return isBreak && !isForNextShift ? previous : undefined;
@@ -51,9 +50,22 @@ function reopenShift(shift: ShiftData): ShiftData {
 function openShiftAt(state: DetectionState, start: Instant, plannedShift?: ShiftData): ShiftData {
   const openFields = { source: 'geofence', status: 'open', start, end: null } as const;
   const matchedShift = plannedShift ?? matchPlannedShift(state, start);
-  return matchedShift
-    ? { ...matchedShift, ...openFields, startTyped: false, endTyped: false, editedByUser: false }
-    : createShiftData({ id: state.createId(), workplaceId: state.workplace.id, ...openFields });
+  if (matchedShift) {
+    return {
+      ...matchedShift,
+      ...openFields,
+      startTyped: false,
+      endTyped: false,
+      editedByUser: false,
+    };
+  }
+  const workplaceId = state.workplace.id;
+  // Without flat pay a break divides a planned shift, and the rest of an extra shift is extra too.
+  const interruptedShift = listClosedShifts(state.nearbyShifts, workplaceId).find(
+    (shift) => !shift.endTyped && isInMatchWindow(shift, start)
+  );
+  const kind = interruptedShift?.kind ?? 'workload';
+  return createShiftData({ id: state.createId(), workplaceId, kind, ...openFields });
 }
 
 /** Returns undefined inside a closed shift at the workplace. */

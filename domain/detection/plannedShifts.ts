@@ -59,7 +59,10 @@ function adoptPlannedShift(state: DetectionState, shift: BoundedShift): BoundedS
   if (!plannedShift || !canMergeShifts(plannedShift, shift)) return shift;
   const { source, status, start, end, startTyped, endTyped, reviewReason, reviewedAt } = shift;
   const workedFields = { source, status, start, end, startTyped, endTyped };
-  return { ...mergeUserData(plannedShift, shift), ...workedFields, reviewReason, reviewedAt };
+  const merged = mergeUserData(plannedShift, shift);
+  // A kind that the user did not set was copied from an earlier shift.
+  const { kind } = shift.editedByUser ? merged : plannedShift;
+  return { ...merged, ...workedFields, kind, reviewReason, reviewedAt };
 }
 
 /**

@@ -2,7 +2,12 @@ import { getMonthOfDate, HOUR_MS, type Instant } from '~/domain/dates';
 import { OVERLAP_TOLERANCE_MS, OVERRUN_TOLERANCE_MS } from '~/domain/detection/thresholds';
 import type { ShiftData } from '~/domain/shifts/shift';
 import { toLocalDate } from '~/domain/timeZones';
-import { getWindowHours, type PayTerms, selectTerms } from '~/domain/workplaces/payTerms';
+import {
+  getWindowHours,
+  isFlatPay,
+  type PayTerms,
+  selectTerms,
+} from '~/domain/workplaces/payTerms';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 
 export interface Interval {
@@ -22,8 +27,13 @@ export function getOverlapMs(left: Interval, right: Interval): number {
   return Math.min(left.end, right.end) - Math.max(left.start, right.start);
 }
 
-export function getShiftTerms(shift: { start: Instant }, workplace: WorkplaceWithTerms): PayTerms {
+function getShiftTerms(shift: { start: Instant }, workplace: WorkplaceWithTerms): PayTerms {
   return selectTerms(workplace.terms, getMonthOfDate(toLocalDate(shift.start, workplace.timeZone)));
+}
+
+/** An amount override makes one shift's pay flat under any terms. */
+export function hasFlatPay(shift: ShiftData, workplace: WorkplaceWithTerms): boolean {
+  return shift.amountOverrideCents !== null || isFlatPay(getShiftTerms(shift, workplace));
 }
 
 export function getWindowMs(shift: { start: Instant }, workplace: WorkplaceWithTerms): number {

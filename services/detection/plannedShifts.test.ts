@@ -2,6 +2,8 @@ import { saveShifts } from '~/database/queries/shifts';
 import { createScenario, HOURLY_TERMS, parseTime } from '~/test/detectionScenario';
 import { insertPayment } from '~/test/factories';
 
+const SALARY_TERMS = { payType: 'monthly', rateCents: 1_200_000, contractHoursMonth: 120 };
+
 let scenario;
 
 beforeEach(async () => {
@@ -70,6 +72,32 @@ describe('a break', () => {
     await scenario.visit('Mon 07:00', 'Mon 12:00');
     await scenario.visit('Mon 13:00', 'Mon 19:00');
     expect(scenario.getExpectedCents()).toBe(110_000);
+  });
+
+  test('under hourly pay does not add hours to an amount override', async () => {
+    scenario = await createScenario({ terms: HOURLY_TERMS });
+    scenario.plan('Mon 07:00', 'Mon 19:00', { amountOverrideCents: 200_000 });
+    await scenario.visit('Mon 07:00', 'Mon 12:00');
+    await scenario.visit('Mon 13:00', 'Mon 19:00');
+    expect(scenario.getExpectedCents()).toBe(200_000);
+  });
+
+  test('under a salary keeps the rest of an extra shift extra', async () => {
+    scenario = await createScenario({ terms: SALARY_TERMS });
+    scenario.plan('Mon 07:00', 'Mon 19:00', { kind: 'extra' });
+    await scenario.visit('Mon 07:00', 'Mon 10:00');
+    await scenario.visit('Mon 10:30', 'Mon 12:00');
+    await scenario.visit('Mon 13:00', 'Mon 19:00');
+    expect(scenario.getTotals().counted.amountCents).toBe(105_000);
+  });
+
+  test('in an extra shift does not make the next planned shift extra', async () => {
+    scenario = await createScenario({ terms: SALARY_TERMS });
+    scenario.plan('Mon 07:00', 'Mon 19:00', { kind: 'extra' });
+    scenario.plan('Mon 19:00', 'Tue 07:00');
+    await scenario.visit('Mon 07:00', 'Mon 16:00');
+    await scenario.visit('Mon 16:30', 'Tue 07:00');
+    expect(scenario.getShifts().map((shift) => shift.kind)).toEqual(['extra', 'workload']);
   });
 
   test('does not turn an unconfirmed errand into a shift when the next one begins', async () => {

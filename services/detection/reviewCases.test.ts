@@ -10,6 +10,18 @@ describe('cases that add no pay without an answer', () => {
     });
   });
 
+  test('an arrival that matches the end of a missed plan of a second contract in the building', async () => {
+    const scenario = await createScenario();
+    const otherContract = scenario.addWorkplace();
+    scenario.plan('Mon 19:00', 'Tue 07:00', {}, otherContract);
+    scenario.plan('Tue 07:00', 'Tue 19:00');
+    await scenario.enter('Tue 06:50');
+    await scenario.enter('Tue 06:50', otherContract);
+    await scenario.exit('Tue 19:00');
+    await scenario.exit('Tue 19:00', otherContract);
+    expect(scenario.getExpectedCents()).toBe(150_000);
+  });
+
   test.each([
     ['planned', true],
     ['unplanned', false],
@@ -145,11 +157,26 @@ test('a shift longer than 168 h can only be shortened or discarded', async () =>
 test.each([
   ['is still running', {}, {}, 'Mon 18:59'],
   ['was transferred', {}, { transferredTo: 'Ana' }, 'Tue 07:00'],
-  ['is at an archived workplace', { archived: true }, {}, 'Tue 07:00'],
+  [
+    'is at a workplace that a downgrade archived',
+    { archived: true, archivedByDowngrade: true },
+    {},
+    'Tue 07:00',
+  ],
 ])('a planned shift that %s raises no review', async (_, workplaceFields, shiftFields, now) => {
   const scenario = await createScenario(workplaceFields);
   scenario.plan('Mon 07:00', 'Mon 19:00', shiftFields);
   scenario.setTime(now);
 
   expect(scenario.getReviewKinds()).toEqual([]);
+});
+
+test('a shift missed before the job ended can still be marked as worked', async () => {
+  const scenario = await createScenario({ archived: true });
+  scenario.plan('Mon 07:00', 'Mon 19:00');
+  scenario.setTime('Tue 07:00');
+
+  scenario.answer('worked');
+
+  expect(scenario.getExpectedCents()).toBe(150_000);
 });

@@ -13,9 +13,9 @@ function listPendingReviews({ database, now }: DatabaseContext): PendingReview[]
   return candidates.flatMap((shift) => {
     const workplace = workplaces.find(({ id }) => id === shift.workplaceId);
     const kind = getReviewKind(shift, openShifts, now);
-    // An archived workplace is read-only, so its plan cannot become worked shifts.
-    const isArchivedPlan = kind === 'missedPlannedShift' && workplace?.archived;
-    return workplace && kind && !isArchivedPlan ? [{ kind, shift, workplace }] : [];
+    // A downgrade suspends the plan. Archiving by hand leaves only the shifts planned before it.
+    const isSuspendedPlan = kind === 'missedPlannedShift' && workplace?.archivedByDowngrade;
+    return workplace && kind && !isSuspendedPlan ? [{ kind, shift, workplace }] : [];
   });
 }
 

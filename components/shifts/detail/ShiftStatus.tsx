@@ -59,7 +59,7 @@ function ReviewPrompt({ detail }: { detail: ShiftDetail }) {
       />
     );
   }
-  if (workplace.archived) return null;
+  if (workplace.archivedByDowngrade) return null;
   return (
     <>
       <Banner icon="help-circle-outline" message={t('shifts.detail.notDetected')} />
