@@ -183,3 +183,16 @@ describe('an existing series', () => {
     expect(readState()).toEqual(originalState);
   });
 });
+
+test('an edit of the later part of a split monthly series keeps all of its occurrences', () => {
+  const rule = { kind: 'nthWeekday', weekday: 6, ordinal: 1 };
+  const options = { recurrence: { rule, untilDate: '2026-11-30' }, shouldSplit: true };
+  saveShift(
+    context,
+    buildNewShiftRequest(workplace, '2026-10-03 19:00', '2026-10-04 19:00', options)
+  );
+
+  editFollowing('2026-10-04', { notes: 'Ward 3' });
+
+  expect(listStarts()).toEqual(['10-03 19:00', '10-04 07:00', '11-07 19:00', '11-08 07:00']);
+});

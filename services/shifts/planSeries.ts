@@ -55,6 +55,23 @@ function resolveRecurrence(
   };
 }
 
+/**
+ * A continued series keeps `storedDates` and gains only dates after its previous end. The stored
+ * dates differ from the rule's after a deletion, or in the later part of a split series.
+ */
+function listSeriesDates(
+  recurrence: Recurrence,
+  fromDate: LocalDate,
+  previous: Recurrence | undefined,
+  storedDates: LocalDate[]
+): LocalDate[] {
+  const ruleDates = listOccurrenceDates(recurrence, fromDate);
+  if (recurrence.id !== previous?.id) return ruleDates;
+  const addedDates = ruleDates.filter((date) => date > previous.untilDate);
+  const keptDates = storedDates.filter((date) => date <= recurrence.untilDate);
+  return [...new Set([...keptDates, ...addedDates])].sort();
+}
+
 /** A stored occurrence receives only the changed fields; a new one copies the edited shift. */
 function buildOccurrences(
   context: DatabaseContext,
@@ -129,11 +146,9 @@ export function planSeries(
   }
 
   const { recurrence, endedRecurrences } = resolveRecurrence(context, edit, requested, previous);
-  const storedDates = new Set(editableShifts.map(({ startDate }) => startDate));
-  const isDeletedDate = (date: LocalDate) =>
-    recurrence.id === previous?.id && date <= previous.untilDate && !storedDates.has(date);
-  const dates = listOccurrenceDates(recurrence, fromDate).filter(
-    (date) => !isDeletedDate(date) && (storedDates.has(date) || !retainedDates.has(date))
+  const storedDates = editableShifts.map(({ startDate }) => startDate);
+  const dates = listSeriesDates(recurrence, fromDate, previous, storedDates).filter(
+    (date) => storedDates.includes(date) || !retainedDates.has(date)
   );
   if (dates.length === 0) return { ...EMPTY_PLAN, error: 'noOccurrences' };
 
