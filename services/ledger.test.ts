@@ -2,6 +2,7 @@ import { sumBalances } from '~/domain/ledger/monthBalance';
 import { getBalance, getReceivables, listBalances } from '~/services/ledger';
 import { createTestContext } from '~/test/createTestStore';
 import { insertPayment, insertShift, insertWorkplace } from '~/test/factories';
+import { insertPayItem } from '~/test/moneyFactories';
 
 const SALARY = { payType: 'monthly', rateCents: 1_000_000, employment: 'employee' };
 
@@ -87,4 +88,16 @@ test('an amount is not overdue on its due date', () => {
   insertShift(context, workplace, '2026-09-05 07:00', '2026-09-05 19:00');
 
   expect(getBalance(context, workplace.id, '2026-09').status).toBe('pending');
+});
+
+test('a recurring pay item stops when the job becomes self-employed', () => {
+  const workplace = insertWorkplace(context, {
+    terms: [{ ...SALARY, validFromMonth: '2026-09' }, { validFromMonth: '2026-10' }],
+  });
+  const period = { validFromMonth: '2026-09', validToMonth: null };
+  insertPayItem(context, workplace, 'hazardPay', { ...period, amountCents: 32_420 });
+
+  const balances = listBalances(context, '2026-09', '2026-10');
+
+  expect(balances.map((balance) => balance.expectedCents)).toEqual([1_032_420, 0]);
 });

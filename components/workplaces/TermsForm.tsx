@@ -7,6 +7,7 @@ import { Banner, FormScreen, IconButton, MonthField } from '~/components/ui';
 import { OptionalTermsFields } from '~/components/workplaces/OptionalTermsFields';
 import { TermsFields } from '~/components/workplaces/TermsFields';
 import { termsSchema, toTermsInput } from '~/components/workplaces/termsSchema';
+import { useAccountStore } from '~/contexts/AccountStoreContext';
 import { type PayTerms, selectTerms } from '~/domain/workplaces/payTerms';
 import { getLastMonth, getStartRange } from '~/domain/workplaces/termsHistory';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
@@ -14,7 +15,13 @@ import { useCommitChange } from '~/hooks/useCommitChange';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useGoBack } from '~/hooks/useGoBack';
 import { useCurrentMonth } from '~/hooks/workplaces/useWorkplace';
-import { addPayTerms, correctPayTerms, deletePayTerms } from '~/services/workplaces/changeTerms';
+import {
+  addPayTerms,
+  correctPayTerms,
+  deletePayTerms,
+  needsContractHours,
+} from '~/services/workplaces/changeTerms';
+import { asErrorKey } from '~/utils/formSchemas';
 
 const schema = z.object({ terms: termsSchema });
 
@@ -28,6 +35,7 @@ export function TermsForm({ workplace, correctedTerms }: TermsFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const goBack = useGoBack();
+  const { database } = useAccountStore();
   const { commitWithUndo } = useCommitChange();
   const currentMonth = useCurrentMonth();
 
@@ -45,6 +53,11 @@ export function TermsForm({ workplace, correctedTerms }: TermsFormProps) {
   const startRange = correctedTerms && getStartRange(workplace.terms, correctedTerms);
 
   function saveTerms({ terms }: z.output<typeof schema>) {
+    if (needsContractHours(database, workplace, terms, correctedTerms)) {
+      const message = asErrorKey('workplaces.errors.contractHoursRequired');
+      form.setError('terms.contractHours', { message }, { shouldFocus: true });
+      return false;
+    }
     const isSaved = commitWithUndo(
       (context) =>
         correctedTerms

@@ -71,10 +71,13 @@ export function saveShifts(database: AppDatabase, shiftsData: readonly ShiftData
   return rows;
 }
 
-/** Recalculates the derived fields after a change to the workplace's terms or time zone. */
+export function listWorkplaceShifts(database: AppDatabase, workplaceId: string): Shift[] {
+  return database.select().from(shifts).where(eq(shifts.workplaceId, workplaceId)).all();
+}
+
+/** Recalculates the derived fields after a change to the workplace's terms. */
 export function repriceShifts(database: AppDatabase, workplaceId: string): void {
-  const rows = database.select().from(shifts).where(eq(shifts.workplaceId, workplaceId)).all();
-  saveShifts(database, rows);
+  saveShifts(database, listWorkplaceShifts(database, workplaceId));
 }
 
 /** Also deletes the shifts' procedures and unlinks their payments. */

@@ -1,9 +1,9 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 
 import { repriceShifts } from '~/database/queries/shifts';
 import { invoices, payItems, payments, payTerms, shifts, workplaces } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
-import type { Instant } from '~/domain/dates';
+import type { Instant, LocalDate } from '~/domain/dates';
 import type { PayTerms } from '~/domain/workplaces/payTerms';
 import type { Workplace } from '~/domain/workplaces/workplace';
 
@@ -56,4 +56,21 @@ export function listUpcomingShiftIds(
     )
     .all()
     .map(({ id }) => id);
+}
+
+/** Returns the start dates of the extra shifts that the pay terms price. */
+export function listExtraShiftDates(database: AppDatabase, workplaceId: string): LocalDate[] {
+  return database
+    .select({ startDate: shifts.startDate })
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.workplaceId, workplaceId),
+        eq(shifts.kind, 'extra'),
+        isNull(shifts.amountOverrideCents),
+        isNull(shifts.transferredTo)
+      )
+    )
+    .all()
+    .map(({ startDate }) => startDate);
 }

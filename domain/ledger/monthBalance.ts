@@ -80,7 +80,8 @@ export function calculateMonthBalance(input: {
   const isFuture = month > getMonthOfDate(today);
 
   const salaryCents = terms.payType === 'monthly' && isCovered ? terms.rateCents : ZERO_CENTS;
-  const payItems = input.payItems.filter((item) => appliesInMonth(item, month, isCovered));
+  const isEmployed = isCovered && terms.employment !== 'selfEmployed';
+  const payItems = input.payItems.filter((item) => appliesInMonth(item, month, isEmployed));
   const earnings = payItems.filter((item) => item.kind === 'earning');
   const fixedPayCents = sumCents([salaryCents, ...earnings.map((item) => item.amountCents)]);
 

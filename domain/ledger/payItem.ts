@@ -11,7 +11,7 @@ export interface PayItem {
   kind: (typeof PAY_ITEM_KINDS)[number];
   amountCents: Cents;
   validFromMonth: Month;
-  /** Equal to `validFromMonth` for a single month; null recurs for as long as the terms do. */
+  /** Equal to `validFromMonth` for a single month; null recurs for as long as the employment does. */
   validToMonth: Month | null;
   /** An earning adds to a flagged base; a deduction lowers it. */
   affectsSocialSecurityBase: boolean;
@@ -20,8 +20,8 @@ export interface PayItem {
   taxation: (typeof PAY_ITEM_TAXATIONS)[number];
 }
 
-/** A recurring item applies only in months that the pay terms cover. */
-export function appliesInMonth(item: PayItem, month: Month, termsCoverMonth: boolean): boolean {
+/** A recurring item applies only in months that the terms of an employment cover. */
+export function appliesInMonth(item: PayItem, month: Month, isEmployed: boolean): boolean {
   if (item.validFromMonth === item.validToMonth) return item.validFromMonth === month;
-  return termsCoverMonth && item.validFromMonth <= month && month <= (item.validToMonth ?? month);
+  return isEmployed && item.validFromMonth <= month && month <= (item.validToMonth ?? month);
 }

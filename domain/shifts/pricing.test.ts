@@ -85,3 +85,8 @@ test.each([
   ];
   expect(getPrice(terms, localStart).amountCents).toBe(expectedCents);
 });
+
+test('an extra shift without contracted hours is not reported as included in the salary', () => {
+  const price = getPrice({ payType: 'monthly' }, '2026-10-21 07:00', 720, { kind: 'extra' });
+  expect(price.reason).toEqual({ kind: 'needsContractHours' });
+});

@@ -15,7 +15,7 @@ export type PriceReason =
   | { kind: 'override' }
   | { kind: 'perShift' | 'hourly'; rateKind: RateKind; rateCents: Cents }
   | { kind: 'salaryExtra'; salaryCents: Cents; contractHoursMonth: number }
-  | { kind: 'includedInSalary' };
+  | { kind: 'includedInSalary' | 'needsContractHours' };
 
 export interface ShiftPrice extends DerivedShiftFields {
   reason: PriceReason;
@@ -81,8 +81,11 @@ function calculateAmount(
     return { amountCents, reason: { kind: terms.payType, ...rate } };
   }
   const { rateCents: salaryCents, contractHoursMonth } = terms;
-  if (shift.kind === 'workload' || contractHoursMonth === null) {
+  if (shift.kind === 'workload') {
     return { amountCents: ZERO_CENTS, reason: { kind: 'includedInSalary' } };
+  }
+  if (contractHoursMonth === null) {
+    return { amountCents: ZERO_CENTS, reason: { kind: 'needsContractHours' } };
   }
   return {
     amountCents: scaleCents(salaryCents, countedMinutes, contractHoursMonth * 60),

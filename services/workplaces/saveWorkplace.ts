@@ -1,4 +1,4 @@
-import { repriceShifts } from '~/database/queries/shifts';
+import { listWorkplaceShifts } from '~/database/queries/shifts';
 import {
   deleteWorkplaceRow,
   hasRecords,
@@ -11,6 +11,7 @@ import type { TermsDraft } from '~/domain/workplaces/termsHistory';
 import type { Workplace } from '~/domain/workplaces/workplace';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { resetDetection } from '~/services/detection/resetDetection';
+import { writeShifts } from '~/services/detection/shiftWrites';
 import { assertCanActivateWorkplace, getEditableWorkplace } from '~/services/workplaces/guards';
 
 export type WorkplaceDetails = Omit<
@@ -46,7 +47,9 @@ export function updateWorkplace(
 ): boolean {
   const previous = getEditableWorkplace(context, id);
   updateWorkplaceRow(context.database, id, details);
-  if (details.timeZone !== previous.timeZone) repriceShifts(context.database, id);
+  if (details.timeZone !== previous.timeZone) {
+    writeShifts(context.database, { savedShifts: listWorkplaceShifts(context.database, id) });
+  }
 
   // Adjusting the pin within the same site keeps the stored presence, so it opens no second shift.
   const isPinMoved = areDistant(previous, { ...previous, ...details });

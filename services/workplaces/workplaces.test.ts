@@ -169,6 +169,16 @@ describe('details', () => {
     expect(getShift(context.database, shift.id).startDate).toBe('2026-09-30');
   });
 
+  test('a new time zone moves the payment of a marked shift to its month', () => {
+    const workplace = insertWorkplace(context);
+    const shift = insertShift(context, workplace, '2026-10-01 00:30', '2026-10-01 07:00');
+    insertPayment(context, workplace, { shiftId: shift.id, amountCents: 150_000 });
+
+    updateWorkplace(context, workplace.id, buildDetails({ timeZone: 'America/Manaus' }));
+
+    expect(getBalance(context, workplace.id, '2026-09').status).toBe('settled');
+  });
+
   test.each([
     ['turning detection off', { detectionEnabled: false }, 'detectionStopped'],
     ['moving the pin to another site', { lat: -23.7 }, 'detectionStopped'],

@@ -72,6 +72,20 @@ test('a raise from a chosen month appears in the history', async () => {
   expect(screen.getByRole('button', { name: 'In Jun 2026' })).toHaveTextContent(/1,500 per shift/);
 });
 
+test('a salary without contracted hours cannot take the price from an extra shift', async () => {
+  const terms = { payType: 'monthly', rateCents: 1_200_000, contractHoursMonth: 120 };
+  const { database } = await openWorkplace({ terms }, (context, workplace) =>
+    insertShift(context, workplace, '2026-10-05 07:00', '2026-10-05 19:00', { kind: 'extra' })
+  );
+  await pressControl('Change pay terms');
+  fireEvent.changeText(screen.getByLabelText('Contracted hours a month'), '');
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/^This period has extra shifts/)).toBeOnTheScreen();
+  expect(listWorkplaces(database)[0].terms).toMatchObject([{ contractHoursMonth: 120 }]);
+});
+
 test('deleting a period of the history can be undone from the toast', async () => {
   const { database } = await openWorkplace({
     terms: [{ validFromMonth: '2026-06' }, { validFromMonth: '2026-08' }],
