@@ -27,3 +27,6 @@ export function createDatabaseContext(
 
 /** Returned by a use case to revert its change. */
 export type Undo = (context: DatabaseContext) => void;
+
+/** Thrown by an `Undo` that would also revert a later change. */
+export class StaleUndoError extends Error {}

@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { Button, Card, Text } from '~/components/ui';
 import type { ReviewCase } from '~/domain/detection/reviewCases';
 import { sumCents } from '~/domain/money';
-import { useReviewActions } from '~/hooks/detection/useReviewCases';
 import { useFormatter } from '~/hooks/useFormatter';
 
-export function AllWorkedCard({ missedCases }: { missedCases: ReviewCase[] }) {
+interface AllWorkedCardProps {
+  missedCases: ReviewCase[];
+  onConfirm(): void;
+}
+
+export function AllWorkedCard({ missedCases, onConfirm }: AllWorkedCardProps) {
   const { t } = useTranslation();
   const { formatCompactAmount } = useFormatter();
-  const { markAllWorked } = useReviewActions();
   const totalCents = sumCents(missedCases.map((missedCase) => missedCase.amountCents));
 
   return (
@@ -27,7 +30,7 @@ export function AllWorkedCard({ missedCases }: { missedCases: ReviewCase[] }) {
         label={t('review.allWorked.action')}
         icon="check-all"
         size="small"
-        onPress={markAllWorked}
+        onPress={onConfirm}
       />
     </Card>
   );

@@ -7,7 +7,6 @@ import { createReviewText } from '~/components/review/reviewText';
 import { Button, Card, Note, Text } from '~/components/ui';
 import type { ButtonVariant } from '~/components/ui/Button';
 import type { ReviewAnswer, ReviewCase } from '~/domain/detection/reviewCases';
-import { useReviewActions } from '~/hooks/detection/useReviewCases';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
@@ -23,10 +22,14 @@ function OverlapNote({ workplaceId }: { workplaceId: string }) {
   );
 }
 
-export function ReviewCard({ reviewCase }: { reviewCase: ReviewCase }) {
+interface ReviewCardProps {
+  reviewCase: ReviewCase;
+  onAnswer(answer: ReviewAnswer): void;
+}
+
+export function ReviewCard({ reviewCase, onAnswer }: ReviewCardProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { submitAnswer } = useReviewActions();
   const { getQuestion, getAnswerLabel } = createReviewText(reviewCase, t, useFormatter());
   const { shift, workplace, answers, overlappingShift } = reviewCase;
   const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
@@ -39,7 +42,7 @@ export function ReviewCard({ reviewCase }: { reviewCase: ReviewCase }) {
       label={getAnswerLabel(answer)}
       variant={variant}
       size="small"
-      onPress={() => submitAnswer(reviewCase, answer)}
+      onPress={() => onAnswer(answer)}
       className={variant === 'text' || isStacked ? '' : 'flex-1'}
     />
   );

@@ -5,8 +5,11 @@ import { AllWorkedCard } from '~/components/review/AllWorkedCard';
 import { ReviewCard } from '~/components/review/ReviewCard';
 import { EstimateDisclaimer } from '~/components/ui';
 import { isPlainMissedShift, type ReviewCase } from '~/domain/detection/reviewCases';
+import { useReviewActions } from '~/hooks/detection/useReviewCases';
 
 export function ReviewList({ reviewCases }: { reviewCases: ReviewCase[] }) {
+  // The cards share these actions, so that a double tap does not answer the card that moves up.
+  const { submitAnswer, markAllWorked } = useReviewActions();
   const missedCases = reviewCases.filter(isPlainMissedShift);
 
   return (
@@ -18,11 +21,13 @@ export function ReviewList({ reviewCases }: { reviewCases: ReviewCase[] }) {
       contentContainerStyle={{ paddingHorizontal: 20, paddingTop: 4, paddingBottom: 96 }}
       renderItem={({ item }) => (
         <View className="pb-3">
-          <ReviewCard reviewCase={item} />
+          <ReviewCard reviewCase={item} onAnswer={(answer) => submitAnswer(item, answer)} />
         </View>
       )}
       ListHeaderComponent={
-        missedCases.length > 1 ? <AllWorkedCard missedCases={missedCases} /> : null
+        missedCases.length > 1 ? (
+          <AllWorkedCard missedCases={missedCases} onConfirm={markAllWorked} />
+        ) : null
       }
       ListFooterComponent={EstimateDisclaimer}
     />

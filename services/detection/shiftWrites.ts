@@ -1,13 +1,15 @@
+import { inArray } from 'drizzle-orm';
+
 import { moveLinkedPayment } from '~/database/queries/payments';
 import { updateProcedureDates } from '~/database/queries/procedures';
 import { listPaidShiftIds, moveAttachments } from '~/database/queries/shiftAttachments';
 import { deleteShifts, saveShifts } from '~/database/queries/shifts';
 import { captureShifts, restoreShifts } from '~/database/queries/shiftSnapshot';
-import { payments } from '~/database/schema';
+import { payments, shifts } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
 import { upsertRows } from '~/database/upsertRows';
 import type { DetectionChange } from '~/domain/detection/detectionState';
-import type { Undo } from '~/services/databaseContext';
+import { StaleUndoError, type Undo } from '~/services/databaseContext';
 
 type ShiftWrites = Pick<DetectionChange, 'savedShifts' | 'removal'>;
 
@@ -26,13 +28,24 @@ export function writeShifts(database: AppDatabase, { savedShifts, removal }: Shi
   }
 }
 
+function serializeTimes(database: AppDatabase, shiftIds: string[]): string {
+  const { id, status, start, end } = shifts;
+  const query = database.select({ id, status, start, end }).from(shifts);
+  return JSON.stringify(query.where(inArray(id, shiftIds)).orderBy(id).all());
+}
+
+/** The undo throws `StaleUndoError` once a geofence event has opened or closed a saved shift. */
 export function writeShiftsWithUndo(database: AppDatabase, writes: ShiftWrites): Undo {
   const savedIds = writes.savedShifts.map((shift) => shift.id);
   const removedIds = writes.removal ? [writes.removal.shiftId] : [];
   const snapshot = captureShifts(database, [...savedIds, ...removedIds]);
   writeShifts(database, writes);
+  const writtenTimes = serializeTimes(database, savedIds);
 
   return (context) => {
+    if (serializeTimes(context.database, savedIds) !== writtenTimes) {
+      throw new StaleUndoError('the status or times of a saved shift changed after the write');
+    }
     restoreShifts(context.database, snapshot);
     upsertRows(context.database, payments, snapshot.linkedPayments);
   };

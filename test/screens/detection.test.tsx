@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listOpenShifts } from '~/database/queries/shifts';
 import { insertShift, insertWorkplace } from '~/test/factories';
@@ -54,6 +54,16 @@ describe('the open shift card', () => {
 
     await pressControl('Undo');
     expect(screen.getByText('On shift · UPA Vila Mariana')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Close now keeps its undo', async () => {
+    await renderOpenShift();
+    const button = await screen.findByRole('button', { name: 'Close now' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('leaves the detail screen when Close now cancels its shift', async () => {

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listShifts } from '~/database/queries/shifts';
 import { insertShift, insertWorkplace } from '~/test/factories';
 import { pressControl } from '~/test/pressControl';
-import { renderApp } from '~/test/renderApp';
+import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const SHORT_VISIT = [
   '2026-10-18 16:05',
@@ -114,4 +114,34 @@ test('a failed answer shows an error and keeps the card', async () => {
 
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByText(/^A visit of 26 min/)).toBeOnTheScreen();
+});
+
+test('a double tap answers one card and keeps its undo', async () => {
+  const { getShifts } = await renderReview([planDay('2026-10-19'), planDay('2026-10-20')]);
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'I did not work' }))[0]);
+  await flushUpdates(150);
+  await pressControl('I did not work');
+  expect(getShifts()).toHaveLength(1);
+
+  await pressControl('Undo');
+  expect(getShifts()).toHaveLength(2);
+});
+
+test('undo is refused once an exit has closed the shift', async () => {
+  const openShift = ['2026-10-19 07:00', null, { source: 'geofence' }];
+  const { adapters, getShifts, seeded } = await renderReview([], {
+    seed(context, { geofencing }) {
+      const workplace = insertWorkplace(context);
+      geofencing.setState({ insideWorkplaceIds: [workplace.id] });
+      return insertShift(context, workplace, ...openShift);
+    },
+  });
+  await pressControl('Still on shift');
+  await act(() => adapters.geofencing.exit(seeded.workplaceId));
+
+  await pressControl('Undo');
+
+  expect(screen.getByText(/^Too late to undo/)).toBeOnTheScreen();
+  expect(getShifts()).toMatchObject([{ status: 'closed' }]);
 });
