@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ClaimCodeSheet } from '~/components/referrals/ClaimCodeSheet';
 import { InviteCard } from '~/components/referrals/InviteCard';
 import { ReferralProgress } from '~/components/referrals/ReferralProgress';
-import { IconTile, ListGroup, ListRow, Screen, Text } from '~/components/ui';
+import { IconHalo, ListGroup, ListRow, Screen, Text } from '~/components/ui';
 import { REFERRAL_DAY_COUNT } from '~/domain/account/codes';
 import { useAccount } from '~/hooks/account/useAccount';
 
@@ -18,8 +18,8 @@ export default function ReferralsScreen() {
 
   return (
     <Screen title={t('account.referrals.title')} leading="back">
-      <View className="items-center gap-2 py-3">
-        <IconTile icon="gift-outline" size={72} />
+      <View className="items-center gap-2 pb-3">
+        <IconHalo icon="gift-outline" />
         <Text variant="section" role="heading" aria-level={2} className="mt-2 text-center">
           {t('account.referrals.headline', { count: REFERRAL_DAY_COUNT })}
         </Text>

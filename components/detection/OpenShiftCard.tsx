@@ -57,7 +57,9 @@ export function OpenShiftCard({ shift, workplace }: OpenShiftCardProps) {
           color="onInverse"
           numberOfLines={2}
           className="flex-1">
-          {t('detection.openShift.title', { workplace: workplace.name })}
+          {isOnDetail
+            ? t('shifts.state.open')
+            : t('detection.openShift.title', { workplace: workplace.name })}
         </Text>
         {!isOnDetail && (
           <View className="-mr-1.5">

@@ -68,6 +68,16 @@ export function Paywall() {
       {entitlement.plan === 'pro' && entitlement.isPurchased && (
         <Note text={t('plans.paywall.manageNote')} />
       )}
+      {!entitlement.isPurchased && (
+        <ListGroup>
+          <ListRow
+            icon="gift-outline"
+            title={t('plans.paywall.inviteInstead', { count: REFERRAL_DAY_COUNT })}
+            subtitle={t('plans.paywall.inviteInsteadHint')}
+            onPress={() => router.navigate('/referrals')}
+          />
+        </ListGroup>
+      )}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Button
           variant="text"
@@ -84,16 +94,6 @@ export function Paywall() {
           onPress={() => router.navigate('/privacy')}
         />
       </View>
-      {!entitlement.isPurchased && (
-        <ListGroup>
-          <ListRow
-            icon="gift-outline"
-            title={t('plans.paywall.inviteInstead', { count: REFERRAL_DAY_COUNT })}
-            subtitle={t('plans.paywall.inviteInsteadHint')}
-            onPress={() => router.navigate('/referrals')}
-          />
-        </ListGroup>
-      )}
     </Screen>
   );
 }

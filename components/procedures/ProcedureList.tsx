@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProcedureSheet } from '~/components/procedures/ProcedureSheet';
-import { Button, Chip, Field, ListGroup, ListRow, SectionHeader, Text } from '~/components/ui';
+import {
+  Button,
+  Chip,
+  ChipScroller,
+  Field,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Text,
+} from '~/components/ui';
 import type { ProcedureInput } from '~/domain/procedures/procedure';
 import { useProcedureHistory } from '~/hooks/shifts/useProcedures';
 import { formatProcedureCategory } from '~/utils/formatProcedureCategory';
@@ -37,6 +46,7 @@ export function ProcedureList<Entry extends ProcedureInput>({
     onDelete(procedure);
   }
 
+  if (isReadOnly && procedures.length === 0) return null;
   return (
     <View className="gap-2">
       <SectionHeader
@@ -54,11 +64,12 @@ export function ProcedureList<Entry extends ProcedureInput>({
           )
         }
       />
-      {procedures.length === 0 ? (
+      {procedures.length === 0 && recentEntries.length === 0 && (
         <Text variant="label" color="textMuted">
-          {t(isReadOnly ? 'procedures.emptyReadOnly' : 'procedures.empty')}
+          {t('procedures.empty')}
         </Text>
-      ) : (
+      )}
+      {procedures.length > 0 && (
         <ListGroup>
           {procedures.map((procedure, index) => (
             <ListRow
@@ -75,7 +86,7 @@ export function ProcedureList<Entry extends ProcedureInput>({
       )}
       {!isReadOnly && recentEntries.length > 0 && (
         <Field label={t('procedures.recent')} className="mt-1">
-          <View className="flex-row flex-wrap gap-x-2">
+          <ChipScroller>
             {recentEntries.map((entry) => (
               <Chip
                 key={entry.name}
@@ -85,7 +96,7 @@ export function ProcedureList<Entry extends ProcedureInput>({
                 onPress={() => onAdd({ ...entry, quantity: 1, notes: '' })}
               />
             ))}
-          </View>
+          </ChipScroller>
         </Field>
       )}
       {sheet && (

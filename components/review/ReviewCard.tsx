@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ReviewCardHeader } from '~/components/review/ReviewCardHeader';
 import { createReviewText } from '~/components/review/reviewText';
@@ -11,8 +11,6 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 const MAIN_ANSWER_COUNT = 2;
-/** With larger text, the main answers are stacked. */
-const MAX_ROW_FONT_SCALE = 1.2;
 
 function OverlapNote({ workplaceId }: { workplaceId: string }) {
   const { t } = useTranslation();
@@ -32,7 +30,6 @@ export function ReviewCard({ reviewCase, onAnswer }: ReviewCardProps) {
   const router = useRouter();
   const { getQuestion, getAnswerLabel } = createReviewText(reviewCase, t, useFormatter());
   const { shift, workplace, answers, overlappingShift } = reviewCase;
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const otherAnswers = answers.slice(MAIN_ANSWER_COUNT);
   const canEditTimes = answers.includes('setEnd') && !workplace.archived;
 
@@ -43,7 +40,7 @@ export function ReviewCard({ reviewCase, onAnswer }: ReviewCardProps) {
       variant={variant}
       size="small"
       onPress={() => onAnswer(answer)}
-      className={variant === 'text' || isStacked ? '' : 'flex-1'}
+      className={variant === 'text' ? '' : 'min-w-[40%] max-w-full grow'}
     />
   );
 
@@ -52,7 +49,7 @@ export function ReviewCard({ reviewCase, onAnswer }: ReviewCardProps) {
       <ReviewCardHeader reviewCase={reviewCase} />
       <Text>{getQuestion()}</Text>
       {overlappingShift && <OverlapNote workplaceId={overlappingShift.workplaceId} />}
-      <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
+      <View className="flex-row flex-wrap gap-2">
         {answers
           .slice(0, MAIN_ANSWER_COUNT)
           .map((answer, index) => renderAnswer(answer, index === 0 ? 'primary' : 'secondary'))}

@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View className="max-w-full flex-row">
       <View
-        className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${backgroundClass}`}>
+        className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${tone === 'neutral' ? 'bg-raised' : backgroundClass}`}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="caption" weight="medium" color={color} className="shrink">
           {label}

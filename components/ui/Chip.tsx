@@ -1,5 +1,6 @@
-import { Pressable, ScrollView, View, type DimensionValue } from 'react-native';
+import { Pressable, View, type DimensionValue } from 'react-native';
 
+import { ChipScroller } from '~/components/ui/ChipScroller';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import type { ChoiceProps, OptionValue } from '~/components/ui/option';
 import { Text } from '~/components/ui/Text';
@@ -15,6 +16,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
   maxWidth?: DimensionValue;
+  /** Shares its row equally with its siblings, with no gap needed between them. */
+  isCompact?: boolean;
 }
 
 /** The 44-point target includes the vertical gap between rows, so parents add only `gap-x-2`. */
@@ -26,6 +29,7 @@ export function Chip({
   role = 'button',
   accessibilityLabel = label,
   maxWidth = '100%',
+  isCompact = false,
 }: ChipProps) {
   const color = isSelected ? 'primaryText' : 'text';
   return (
@@ -34,10 +38,10 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-w-[44px] py-[3px] active:opacity-60"
+      className={`min-w-[44px] py-[3px] active:opacity-60 ${isCompact ? 'grow px-0.5' : ''}`}
       style={{ maxWidth }}>
       <View
-        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
+        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border py-1 ${isCompact ? 'px-0.5' : 'px-3'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" weight="medium" color={color} numberOfLines={1} className="shrink">
           {label}
@@ -63,7 +67,7 @@ export function ChipGroup<Value extends OptionValue>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${isScrollable ? 'px-5' : 'flex-wrap'}`}>
+      className={`flex-row gap-x-2 ${isScrollable ? '' : 'flex-wrap'}`}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -78,14 +82,5 @@ export function ChipGroup<Value extends OptionValue>({
     </View>
   );
 
-  if (!isScrollable) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-5 shrink-0 grow-0">
-      {chips}
-    </ScrollView>
-  );
+  return isScrollable ? <ChipScroller>{chips}</ChipScroller> : chips;
 }

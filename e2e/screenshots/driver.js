@@ -1,7 +1,7 @@
 const { createInstance } = require('i18next');
 const { readdirSync, readFileSync } = require('node:fs');
 
-const { navigateTo } = require('../support/preview');
+const MIN_TOAST_DURATION_MS = 4000;
 
 function createTranslator(language) {
   const namespaces = readdirSync(`locales/${language}`)
@@ -42,7 +42,6 @@ function createDriver(page, language) {
     page,
     t,
     setFakeState,
-    navigate: (path) => navigateTo(page, path),
     /** Presses the last match, which is in the topmost sheet or dialog. */
     press: (name) => findControl(name).last().click(),
     pressFirst: (name) => findControl(name).first().click(),
@@ -55,6 +54,13 @@ function createDriver(page, language) {
       page.getByText(resolveName(name)).filter({ visible: true }).first().waitFor(),
     enterForeground: () => page.evaluate(() => window.simulator.device.enterForeground()),
     goOffline: () => setFakeState('network', { isOnline: false }),
+    /** Drops the long timers, which hide toasts. Needs `isIsolated`. */
+    keepToastsOpen: () =>
+      page.evaluate((minimumMs) => {
+        const startTimer = window.setTimeout;
+        window.setTimeout = (callback, delayMs, ...parameters) =>
+          delayMs >= minimumMs ? 0 : startTimer(callback, delayMs, ...parameters);
+      }, MIN_TOAST_DURATION_MS),
     /** Makes the SQL statements that start with `prefix` throw `message`. Needs `isIsolated`. */
     failStatements: (prefix, message) =>
       page.evaluate(

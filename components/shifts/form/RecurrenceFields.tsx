@@ -66,6 +66,7 @@ export function RecurrenceFields({ form, values, error }: RecurrenceFieldsProps)
       <RuleFields rule={rule} onChange={(newRule) => setFormValues(form, { rule: newRule })} />
       <Field label={t('shifts.recurrence.duration')}>
         <ChipGroup
+          isScrollable
           label={t('shifts.recurrence.duration')}
           options={RECURRENCE_MONTH_PRESETS.map((count) => ({
             value: count,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup, Field, Stepper, Text } from '~/components/ui';
+import { WeekdayField } from '~/components/shifts/form/WeekdayField';
+import { ChipGroup, Field, Stepper, Text } from '~/components/ui';
 import {
   MAX_INTERVAL_DAYS,
   MAX_INTERVAL_WEEKS,
@@ -9,7 +10,6 @@ import {
   type RecurrenceRule,
   WEEKDAYS,
 } from '~/domain/shifts/recurrence';
-import { useFormatter } from '~/hooks/useFormatter';
 import { formatOrdinal } from '~/utils/formatRecurrenceRule';
 
 interface IntervalRowProps {
@@ -37,7 +37,6 @@ interface RuleFieldsProps {
 /** The parameters of the rule's kind. */
 export function RuleFields({ rule, onChange }: RuleFieldsProps) {
   const { t } = useTranslation();
-  const { formatShortWeekday, formatWeekday } = useFormatter();
 
   if (rule.kind === 'everyNDays') {
     return (
@@ -64,14 +63,12 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps) {
             onChange={(ordinal) => onChange({ ...rule, ordinal })}
           />
         </Field>
-        <Field label={t('shifts.recurrence.weekday')}>
-          <ChipGroup
-            label={t('shifts.recurrence.weekday')}
-            options={WEEKDAYS.map((value) => ({ value, label: formatShortWeekday(value) }))}
-            value={rule.weekday}
-            onChange={(weekday) => onChange({ ...rule, weekday })}
-          />
-        </Field>
+        <WeekdayField
+          label={t('shifts.recurrence.weekday')}
+          role="radio"
+          selectedWeekdays={[rule.weekday]}
+          onPress={(weekday) => onChange({ ...rule, weekday })}
+        />
       </>
     );
   }
@@ -83,20 +80,12 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps) {
 
   return (
     <>
-      <Field label={t('shifts.recurrence.weekdays')}>
-        <View className="flex-row flex-wrap gap-x-2">
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatShortWeekday(weekday)}
-              accessibilityLabel={formatWeekday(weekday)}
-              isSelected={rule.weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
-        </View>
-      </Field>
+      <WeekdayField
+        label={t('shifts.recurrence.weekdays')}
+        role="checkbox"
+        selectedWeekdays={rule.weekdays}
+        onPress={toggleWeekday}
+      />
       <IntervalRow
         text={t('shifts.recurrence.everyWeeks', { count: rule.intervalWeeks })}
         value={rule.intervalWeeks}

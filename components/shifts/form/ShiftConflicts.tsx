@@ -23,7 +23,7 @@ export function ShiftConflicts({ preview }: { preview: ShiftPreview }) {
     if (!workplace) return '';
     const { start, end } = toShiftInput(shift, workplace.timeZone);
     const times = end ? `${start.time} – ${end.time}` : t('shifts.since', { time: start.time });
-    return `${formatShortDate(start.date)} · ${times} · ${workplace.name}`;
+    return `${formatShortDate(start.date)} · ${times} · ${workplace.code}`;
   }
 
   if (error === 'duplicate' && duplicate) {

@@ -15,6 +15,20 @@ async function confirmDeletion({ fill, press, t }) {
   await press('account.deletion.submit');
 }
 
+/** The server answers the account's next sync with the error `code`. */
+function createSignOutScene(code, reason) {
+  return {
+    scenario: EMPTY_FREE,
+    isIsolated: true,
+    path: '/',
+    async act({ page, enterForeground }) {
+      await page.route('**/account', (route) => route.fulfill({ status: 401, json: { code } }));
+      await enterForeground();
+    },
+    expectedText: `account.signedOut.${reason}.title`,
+  };
+}
+
 module.exports = {
   'sign-in': signIn,
   'sign-in-offline': { ...signIn, act: ({ goOffline }) => goOffline() },
@@ -38,6 +52,8 @@ module.exports = {
     act: confirmDeletion,
     expectedText: 'account.signedOut.deleted.title',
   },
+  'sign-in-session-expired': createSignOutScene('unauthorized', 'expired'),
+  'sign-in-deleted-elsewhere': createSignOutScene('account_deleted', 'deletedElsewhere'),
   'sign-in-email': emailSignIn,
   'sign-in-email-field-error': {
     ...emailSignIn,

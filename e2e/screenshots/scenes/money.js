@@ -57,6 +57,7 @@ module.exports = {
   'payment-save-error': {
     isIsolated: true,
     path: '/payments/upa-payment-2026-08',
+    arrange: ({ keepToastsOpen }) => keepToastsOpen(),
     async act({ failStatements, press }) {
       await failStatements('insert', 'database or disk is full');
       await press('money.payment.save');

@@ -7,6 +7,12 @@ module.exports = {
   calendar: { scenario: PHYSICIAN, path: '/calendar' },
   'calendar-long-values': { scenario: REVIEW_CASES, path: '/calendar' },
   'calendar-empty': { scenario: EMPTY_FREE, path: '/calendar' },
+  'calendar-empty-month': {
+    scenario: REVIEW_CASES,
+    path: '/calendar',
+    act: ({ press }) => press('common.month.next'),
+    expectedText: 'calendar.empty.title',
+  },
   'calendar-day-sheet': {
     scenario: REVIEW_CASES,
     path: '/calendar',
@@ -46,7 +52,11 @@ module.exports = {
     expectedText: 'common.unsavedChanges.title',
   },
   'rota-weekly': { path: `${NEW_SHIFT}&repeat=1` },
-  'rota-by-days': { path: `${NEW_SHIFT}&repeat=1`, act: ({ press }) => press('12×36') },
+  'rota-by-days': {
+    path: `${NEW_SHIFT}&repeat=1`,
+    act: ({ press }) => press('12×36'),
+    expectedText: 'shifts.overlap.title_other',
+  },
   'rota-monthly': {
     path: `${NEW_SHIFT}&repeat=1`,
     act: ({ press }) => press('shifts.recurrence.kind.nthWeekday'),
@@ -63,6 +73,7 @@ module.exports = {
   'shift-paid': {
     isIsolated: true,
     path: WORKED_SHIFT,
+    arrange: ({ keepToastsOpen }) => keepToastsOpen(),
     act: ({ press }) => press('money.markPaid.action'),
     expectedText: 'money.markPaid.unmark',
   },
@@ -78,10 +89,9 @@ module.exports = {
   },
   'shift-hand-over-sheet': {
     path: '/shifts/hsl-2026-10-22',
-    async act({ press, waitForText }) {
+    async act({ press }) {
       await press('shifts.transfer.title');
-      await waitForText('shifts.transfer.explanation');
-      await press('shifts.transfer.title');
+      await press('common.actions.confirm');
     },
     expectedText: 'shifts.transfer.colleagueRequired',
   },

@@ -1,0 +1,42 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { Chip, Field } from '~/components/ui';
+import { WEEKDAYS } from '~/domain/shifts/recurrence';
+import { useFormatter } from '~/hooks/useFormatter';
+
+/** Below this width, seven 44-point targets need part of the screen's padding. */
+const MIN_PADDED_WIDTH = 348;
+
+interface WeekdayFieldProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  selectedWeekdays: readonly number[];
+  onPress(weekday: number): void;
+}
+
+/** The whole week in one row. */
+export function WeekdayField({ label, role, selectedWeekdays, onPress }: WeekdayFieldProps) {
+  const { formatShortWeekday, formatWeekday } = useFormatter();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
+
+  return (
+    <Field label={label}>
+      <View
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={label}
+        className={`flex-row flex-wrap ${isNarrow ? '-mx-3.5' : '-mx-0.5'}`}>
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            isCompact
+            role={role}
+            label={formatShortWeekday(weekday)}
+            accessibilityLabel={formatWeekday(weekday)}
+            isSelected={selectedWeekdays.includes(weekday)}
+            onPress={() => onPress(weekday)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
