@@ -1,3 +1,4 @@
+import { html } from '~/documents/html';
 import type { DocumentLocale } from '~/documents/layout';
 import type { Column } from '~/documents/table';
 import { type MonthBalance, sumBalances } from '~/domain/ledger/monthBalance';
@@ -56,6 +57,17 @@ export interface BalanceRow {
   balances: MonthBalance[];
 }
 
+/** These amounts are rare, and columns of their own would leave no width for the label. */
+function renderAdjustments(
+  totals: ReturnType<typeof sumBalances>,
+  { t, formatAmount }: DocumentLocale
+) {
+  return (['writtenOff', 'overpaid'] as const)
+    .map((key) => ({ title: t(`documents.columns.${key}`), cents: totals[`${key}Cents`] }))
+    .filter(({ cents }) => cents > 0)
+    .map(({ title, cents }) => html`<small>${title}: ${formatAmount(cents)}</small>`);
+}
+
 /** Shifts, hours, expected, received, withheld and pending, for rows of workplaces or months. */
 export function createBalanceColumns(
   labelKey: ColumnKey,
@@ -68,19 +80,17 @@ export function createBalanceColumns(
   );
   const sumRows = (selectedRows: readonly BalanceRow[]) =>
     sumBalances(selectedRows.flatMap((row) => row.balances));
-  const { writtenOffCents, overpaidCents } = sumRows(rows);
-  const amountKeys = [
-    'expected',
-    'received',
-    'withheld',
-    ...(writtenOffCents > 0 ? (['writtenOff'] as const) : []),
-    ...(overpaidCents > 0 ? (['overpaid'] as const) : []),
-    'pending',
-  ] as const;
-  const amountWidthPct = Math.min(13, 75 / amountKeys.length);
+  const amountKeys = ['expected', 'received', 'withheld', 'pending'] as const;
+  const labelColumn = createLabelColumn(labelKey, (row) => [
+    row.label,
+    renderAdjustments(sumRows([row]), locale),
+  ]);
 
   return [
-    createLabelColumn(labelKey, (row) => row.label),
+    {
+      ...labelColumn,
+      total: labelColumn.total && [labelColumn.total, renderAdjustments(sumRows(rows), locale)],
+    },
     createNumberColumn(
       'shifts',
       (group) => locale.formatNumber(sumRows(group).counted.shiftCount),
@@ -92,7 +102,7 @@ export function createBalanceColumns(
       8
     ),
     ...amountKeys.map((key) =>
-      createAmountColumn(key, (row) => sumBalances(row.balances)[`${key}Cents`], amountWidthPct)
+      createAmountColumn(key, (row) => sumBalances(row.balances)[`${key}Cents`], 14)
     ),
   ];
 }

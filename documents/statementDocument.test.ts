@@ -64,6 +64,14 @@ test('a salary has a payslip', () => {
   );
 });
 
+test('shifts that the salary covers total a dash', () => {
+  const workplace = insertWorkplace(context, { terms: SALARY_TERMS });
+  insertShift(context, workplace, '2026-10-02 07:00', '2026-10-02 19:00');
+  insertShift(context, workplace, '2026-10-04 07:00', '2026-10-04 19:00');
+
+  expect(readDocumentRows(renderHtml())).toContain('Total |  |  | 24 h | —');
+});
+
 test('one workplace leaves out the others and the tax slips', () => {
   insertOneOfEach(context);
   insertWorkplace(context, { name: 'Hospital São Lucas', terms: SALARY_TERMS });
@@ -81,10 +89,25 @@ test('a year has one row a month, and an overpayment hides no debt', () => {
   insertPayment(context, workplace, { month: '2026-08', amountCents: 170_000 });
 
   expect(readDocumentRows(renderHtml({ period: 'year' })).slice(2, 5)).toEqual([
-    'July Overdue: due 05/08/2026 | 1 | 12 h | R$ 1,500.00 | R$ 0.00 | R$ 0.00 | R$ 0.00 | R$ 1,500.00',
-    'August | 1 | 12 h | R$ 1,500.00 | R$ 1,700.00 | R$ 0.00 | R$ 200.00 | R$ 0.00',
-    'Total | 2 | 24 h | R$ 3,000.00 | R$ 1,700.00 | R$ 0.00 | R$ 200.00 | R$ 1,500.00',
+    'July Overdue: due 05/08/2026 | 1 | 12 h | R$ 1,500.00 | R$ 0.00 | R$ 0.00 | R$ 1,500.00',
+    'August Overpaid: R$ 200.00 | 1 | 12 h | R$ 1,500.00 | R$ 1,700.00 | R$ 0.00 | R$ 0.00',
+    'Total Overpaid: R$ 200.00 | 2 | 24 h | R$ 3,000.00 | R$ 1,700.00 | R$ 0.00 | R$ 1,500.00',
   ]);
+});
+
+test('written-off and overpaid amounts follow the name and add no column', () => {
+  const workplace = insertWorkplace(context);
+  insertShift(context, workplace, '2026-07-05 07:00', '2026-07-05 19:00');
+  insertPayment(context, workplace, {
+    month: '2026-07',
+    amountCents: 140_000,
+    writtenOffCents: 10_000,
+  });
+  insertPayment(context, workplace, { month: '2026-08', amountCents: 20_000 });
+
+  expect(readDocumentRows(renderHtml({ period: 'year' }))[0]).toBe(
+    'UPA Vila Mariana Written off: R$ 100.00 Overpaid: R$ 200.00 | 1 | 12 h | R$ 1,500.00 | R$ 1,600.00 | R$ 0.00 | R$ 0.00'
+  );
 });
 
 test("December's pay received in January is among the new year's receipts", () => {
@@ -119,7 +142,7 @@ test("the user's text prints as typed in every field", () => {
   updateProfile(database, { name, crm: name });
   database.update(invoices).set({ number: name }).run();
   database.update(taxSlips).set({ description: name }).run();
-  database.update(payItems).set({ name, kind: 'earning' }).run();
+  database.update(payItems).set({ name, kind: 'earning', validToMonth: '2026-10' }).run();
 
   const html = renderHtml();
 

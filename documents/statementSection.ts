@@ -4,7 +4,7 @@ import { type DocumentLocale, renderNote } from '~/documents/layout';
 import { renderTitledTable } from '~/documents/table';
 import { countDaysBetween } from '~/domain/dates';
 import { type MonthBalance, sumBalances } from '~/domain/ledger/monthBalance';
-import type { Cents } from '~/domain/money';
+import { type Cents, sumCents } from '~/domain/money';
 import { priceShift } from '~/domain/shifts/pricing';
 import type { Shift } from '~/domain/shifts/shift';
 import { calculateInvoiceTax } from '~/domain/tax/selfEmployed';
@@ -63,6 +63,11 @@ function renderShifts({ shifts, workplace }: WorkplaceStatement, locale: Documen
       group.reduce((total, shift) => total + shift.countedMinutes, 0),
       locale
     );
+  // A shift that the salary covers has no amount of its own.
+  const formatTotalAmount = (group: readonly Shift[]) => {
+    const amountCents = sumCents(group.map((shift) => shift.amountCents));
+    return amountCents > 0 ? locale.formatAmount(amountCents) : '—';
+  };
   const columns = [
     factory.createLabelColumn('date', (shift) => locale.formatNumericDate(shift.startDate), 14),
     factory.createTextColumn('time', (shift) => formatTimeRange(shift, workplace.timeZone), 17),
@@ -70,11 +75,7 @@ function renderShifts({ shifts, workplace }: WorkplaceStatement, locale: Documen
       formatPriceReason(priceShift(shift, workplace), locale.t, locale)
     ),
     factory.createNumberColumn('hours', formatTotalHours, 11),
-    {
-      ...factory.createAmountColumn('amount', (shift) => shift.amountCents),
-      renderCell: ({ amountCents }: Shift) =>
-        amountCents > 0 ? locale.formatAmount(amountCents) : '—',
-    },
+    factory.createNumberColumn('amount', formatTotalAmount, 16),
   ];
   return renderTitledTable(locale.t('documents.columns.shifts'), columns, shifts);
 }
