@@ -11,6 +11,7 @@ import {
   AmountField,
   ChipGroup,
   ChoiceField,
+  EstimateDisclaimer,
   Field,
   FormScreen,
   MonthField,
@@ -127,6 +128,7 @@ export function PayItemForm({ month, workplaceId, workplaces = [], item }: PayIt
         />
       )}
       <PayItemTaxFields />
+      <EstimateDisclaimer />
     </FormScreen>
   );
 }

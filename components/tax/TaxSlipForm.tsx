@@ -9,6 +9,7 @@ import {
   AmountField,
   ChipGroup,
   DateField,
+  EstimateDisclaimer,
   FormScreen,
   MonthField,
   TextField,
@@ -83,6 +84,7 @@ export function TaxSlipForm({ taxSlip }: TaxSlipFormProps) {
         placeholder={t('tax.slip.unpaid')}
         isClearable
       />
+      <EstimateDisclaimer />
     </FormScreen>
   );
 }

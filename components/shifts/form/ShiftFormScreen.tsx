@@ -16,7 +16,7 @@ import {
 import { SplitField } from '~/components/shifts/form/SplitField';
 import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
 import { useShiftForm } from '~/components/shifts/form/useShiftForm';
-import { ChoiceField, FormScreen } from '~/components/ui';
+import { ChoiceField, EstimateDisclaimer, FormScreen } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 import type { Schedule } from '~/domain/shifts/schedule';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
@@ -103,6 +103,7 @@ export function ShiftFormScreen({ baseValues, detail }: ShiftFormScreenProps) {
         isInitiallyOpen={baseValues.notes !== '' || baseValues.amountOverride !== ''}
       />
       {!detail && <StartNowShortcut state={state} />}
+      <EstimateDisclaimer />
     </FormScreen>
   );
 }
