@@ -1,6 +1,7 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('@playwright/test');
 
+const { COLOR_SCHEMES, setColorScheme } = require('./support/colorScheme');
 const { openPreview } = require('./support/preview');
 const { listRoutes } = require('./support/routes');
 
@@ -27,8 +28,8 @@ for (const { route, path, isSignedOut } of listRoutes()) {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByText('Page not found')).toHaveCount(route === '/+not-found' ? 1 : 0);
 
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setColorScheme(page, colorScheme);
       expect(await listSeriousViolations(page), colorScheme).toEqual([]);
     }
     expect(pageErrors).toEqual([]);

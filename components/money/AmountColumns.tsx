@@ -33,13 +33,14 @@ export function AmountColumns({ columns }: { columns: AmountColumn[] }) {
       {columns.map(({ label, cents, color }) => (
         <View
           key={label}
-          className={
-            isStacked ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'grow'
-          }>
+          className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-3' : 'grow'}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text weight="semibold" color={cents === 0 ? 'text' : color}>
+          <Text
+            weight="semibold"
+            color={cents === 0 ? 'text' : color}
+            className={isStacked ? 'ml-auto' : ''}>
             {formatCompactAmount(cents)}
           </Text>
         </View>

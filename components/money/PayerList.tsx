@@ -38,7 +38,7 @@ export function PayerList({ payers }: { payers: PayerIncome[] }) {
         <Card key={payer.workplace.id} onPress={() => setOpenPayer(payer)} className="gap-3">
           <View className="flex-row items-center gap-3">
             <WorkplaceTile workplace={payer.workplace} />
-            <Text weight="medium" numberOfLines={2} className="flex-1">
+            <Text weight="medium" numberOfLines={2} className="min-w-0 flex-1">
               {payer.workplace.name}
             </Text>
             <View className="-mr-1.5">

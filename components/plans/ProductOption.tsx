@@ -34,7 +34,7 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
             />
           )}
         </View>
-        <View className="items-end">
+        <View className="ml-auto items-end">
           <Text variant="section">{product.displayPrice}</Text>
           <Text variant="caption" color="textMuted">
             {t(`plans.products.${product.id}.period`)}

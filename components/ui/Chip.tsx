@@ -4,6 +4,7 @@ import { ChipScroller } from '~/components/ui/ChipScroller';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import type { ChoiceProps, OptionValue } from '~/components/ui/option';
 import { Text } from '~/components/ui/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 /** Leaves the next chip partly visible on a 320-point screen. */
 const SCROLLING_CHIP_MAX_WIDTH = 240;
@@ -31,6 +32,7 @@ export function Chip({
   maxWidth = '100%',
   isCompact = false,
 }: ChipProps) {
+  const lineCount = useHasLargeText() ? 2 : 1;
   const color = isSelected ? 'primaryText' : 'text';
   return (
     <Pressable
@@ -38,12 +40,17 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-w-[44px] py-[3px] active:opacity-60 ${isCompact ? 'grow px-0.5' : ''}`}
+      className={`min-w-[44px] py-[3px] active:opacity-60 ${isCompact ? 'grow basis-[44px] px-0.5' : ''}`}
       style={{ maxWidth }}>
       <View
-        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border py-1 ${isCompact ? 'px-0.5' : 'px-3'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
+        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-[22px] border py-1 ${isCompact ? 'px-0.5' : 'px-3'} ${isSelected ? 'border-primary bg-primaryTint' : 'border-border'}`}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" weight="medium" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          weight="medium"
+          color={color}
+          numberOfLines={lineCount}
+          className="shrink">
           {label}
         </Text>
       </View>

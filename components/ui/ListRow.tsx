@@ -63,8 +63,8 @@ export function ListRow({
           </Text>
         ) : null}
         {amount ? <Text weight={isBold ? 'bold' : 'semibold'}>{amount}</Text> : null}
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && (
         <View className="-mx-1.5">
           <Icon name="chevron-right" color="textMuted" />

@@ -27,7 +27,11 @@ export function MonthSelector({ month, onChange }: { month: Month; onChange(mont
         accessibilityHint={t('common.month.choose')}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-[44px] flex-1 flex-row items-center justify-center active:opacity-60">
-        <Text weight="semibold" aria-live="polite" className="shrink text-center">
+        <Text
+          weight="semibold"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.5}
+          className="shrink text-center">
           {monthTitle}
         </Text>
         <Icon name="menu-down" color="textMuted" />

@@ -47,7 +47,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
           <View className="gap-3 px-5 pb-5">{children}</View>
         </ScrollView>
-        {footer ? <View className="gap-2 px-5 pb-4">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
       </ThemeScope>
     </ActionSheet>
   );

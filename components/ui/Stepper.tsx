@@ -31,7 +31,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, valueText 
         weight="semibold"
         aria-live="polite"
         maxFontSizeMultiplier={1.4}
-        className="min-w-[28px] px-1 text-center">
+        className={`min-w-[28px] text-center ${valueText ? 'px-2' : 'px-1'}`}>
         {valueText ?? value}
       </Text>
       <IconButton

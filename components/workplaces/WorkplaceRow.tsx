@@ -13,11 +13,11 @@ export function WorkplaceRow({ workplace }: { workplace: WorkplaceWithTerms }) {
   const router = useRouter();
   const formatter = useFormatter();
   const terms = selectTerms(workplace.terms, useCurrentMonth());
-  const subtitle = `${formatRate(terms, t, formatter)} · ${t(`workplaces.employments.${terms.employment}`)}`;
+  const subtitle = `${formatRate(terms, t, formatter)}\n${t(`workplaces.employments.${terms.employment}`)}`;
 
   return (
     <ListRow
-      leading={<WorkplaceTile workplace={workplace} size={44} />}
+      leading={<WorkplaceTile workplace={workplace} />}
       title={workplace.name}
       subtitle={subtitle}
       onPress={() => router.push(`/workplaces/${workplace.id}`)}
