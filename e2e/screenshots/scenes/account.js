@@ -88,4 +88,18 @@ module.exports = {
     act: confirmDeletion,
     expectedText: 'account.deletion.failedTitle',
   },
+  'settings-sign-out-pending-deletion': {
+    scenario: EMPTY_FREE,
+    isIsolated: true,
+    path: '/settings',
+    arrange: ({ page }) => page.route('**/account', (route) => route.abort()),
+    async act(driver) {
+      await driver.press('account.deletion.title');
+      await confirmDeletion(driver);
+      await driver.waitForText('account.deletion.failedTitle');
+      await driver.press('common.actions.back');
+      await driver.press('settings.signOut.action');
+    },
+    expectedText: 'settings.signOut.pendingDeletion.title',
+  },
 };
