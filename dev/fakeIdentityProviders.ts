@@ -8,6 +8,11 @@ interface IdentityState {
   email: string;
 }
 
+async function computeSha256Hex(text: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 /** Gets signed identity tokens from the development server's issuer. */
 export function createFakeIdentityProviders(network: Network) {
   const store = createStateStore<IdentityState>('identityProviders', {
@@ -45,7 +50,7 @@ export function createFakeIdentityProviders(network: Network) {
     listAvailable: async () => store.getState().available,
     async signInWithApple() {
       const nonce = crypto.randomUUID();
-      const token = await requestToken('apple', nonce);
+      const token = await requestToken('apple', await computeSha256Hex(nonce));
       return token && { ...token, nonce };
     },
     async signInWithGoogle() {
