@@ -15,12 +15,13 @@ export function useCommitChange() {
   const store = useAccountStore();
   const { t } = useTranslation();
   const { showToast, hideToast } = useToast();
-  const isDoubleTap = useDoubleTapGuard();
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
 
   /** Returns null when the change failed. */
   function commit<Result>(applyChange: ApplyChange<Result>, successMessage?: string) {
     try {
       const { result } = commitChange(store, applyChange, waitForPaint);
+      recordTap();
       store.adapters.device.playSuccessHaptic();
       // Either call withdraws the undo of an earlier change, which would also revert this one.
       if (successMessage) showToast({ message: successMessage });

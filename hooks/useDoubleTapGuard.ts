@@ -1,18 +1,21 @@
-import { useRef } from 'react';
+import { useAccountStore } from '~/contexts/AccountStoreContext';
+import type { AccountStore } from '~/services/accountStore';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
+
+const lockedStores = new WeakSet<AccountStore>();
 
 /**
- * Returns a function that is true when it was already called within `DOUBLE_TAP_MS`. The second tap
- * of a double tap reaches a stale screen, or the control that replaced the first one.
+ * The second tap of a double tap reaches a stale screen, or the control that replaced the first
+ * one. `isDoubleTap` is true for `DOUBLE_TAP_MS` after any component calls `recordTap`.
  */
-export function useDoubleTapGuard(): () => boolean {
-  const isLockedRef = useRef(false);
+export function useDoubleTapGuard() {
+  const store = useAccountStore();
 
-  return function isDoubleTap() {
-    if (isLockedRef.current) return true;
-    isLockedRef.current = true;
-    setTimeout(() => (isLockedRef.current = false), DOUBLE_TAP_MS);
-    return false;
-  };
+  function recordTap() {
+    lockedStores.add(store);
+    setTimeout(() => lockedStores.delete(store), DOUBLE_TAP_MS);
+  }
+
+  return { recordTap, isDoubleTap: () => lockedStores.has(store) };
 }

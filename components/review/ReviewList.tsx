@@ -8,7 +8,6 @@ import { isPlainMissedShift, type ReviewCase } from '~/domain/detection/reviewCa
 import { useReviewActions } from '~/hooks/detection/useReviewCases';
 
 export function ReviewList({ reviewCases }: { reviewCases: ReviewCase[] }) {
-  // The cards share these actions, so that a double tap does not answer the card that moves up.
   const { submitAnswer, markAllWorked } = useReviewActions();
   const missedCases = reviewCases.filter(isPlainMissedShift);
 

@@ -10,7 +10,7 @@ export function useOpenShiftActions() {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { commit } = useCommitChange();
-  const isDoubleTap = useDoubleTapGuard();
+  const { isDoubleTap } = useDoubleTapGuard();
 
   /** Returns whether a shift started. */
   function startNow(input: StartNowInput): boolean {

@@ -5,7 +5,7 @@ import { procedures } from '~/database/schema';
 import { addProcedure } from '~/services/shifts/procedures';
 import { insertShift, insertWorkplace } from '~/test/factories';
 import { pressControl } from '~/test/pressControl';
-import { renderApp } from '~/test/renderApp';
+import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const LUMBAR_PUNCTURE = { name: 'Punção lombar', category: 'puncture', quantity: 2, notes: '' };
 
@@ -81,6 +81,17 @@ test('a procedure can be edited', async () => {
   await pressControl('Increase: Quantity');
   await pressControl('Save procedure');
   expect(listShiftProcedures(database, 'earlier')).toMatchObject([{ quantity: 3 }]);
+});
+
+test('a double tap on Save does not delete the shift behind the sheet', async () => {
+  const { database } = await renderProcedures('/shifts/earlier');
+  await pressControl('Puncture and drainage');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save procedure' }));
+  await flushUpdates(150);
+  await pressControl('Delete shift');
+
+  expect(listShiftProcedures(database, 'earlier')).toMatchObject([LUMBAR_PUNCTURE]);
 });
 
 test('a procedure is deleted, with undo', async () => {
