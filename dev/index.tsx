@@ -3,6 +3,7 @@ import './browser/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
+import { enableScreens } from 'react-native-screens';
 
 import { createBrowserAdapters } from '~/dev/browser/browserAdapters';
 import { createRemountableRoot } from '~/dev/browser/createRemountableRoot';
@@ -36,6 +37,8 @@ async function startPreview() {
   Object.assign(window, { simulator: { ...adapters, remount, router } });
 }
 
+// As on a phone, hidden tabs leave the layout and the focus order.
+enableScreens();
 loadRoboto();
 if (needsPhoneFrame()) {
   mountPhoneFrame();

@@ -1,7 +1,9 @@
-/** Long enough for React to commit and for the result to be drawn. */
-const PAINT_DELAY_MS = 50;
+/** A frame callback runs before its frame is drawn. */
+const DRAW_DURATION_MS = 30;
 
-/** For screens only: Android suspends timers while the app is in the background. */
+/** For screens only: Android suspends frames and timers while the app is in the background. */
 export function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
+  return new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve, DRAW_DURATION_MS));
+  });
 }

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { Hue } from '~/constants/colors';
@@ -11,7 +12,10 @@ interface ShiftChipProps {
   fontSize: number;
 }
 
-/** Decorative: the day's label reads its shifts. Plain styles keep a month of chips cheap to mount. */
+/**
+ * Decorative: the day's label reads its shifts. A month has dozens of chips, so the pragma above
+ * leaves out NativeWind's wrapper around each element, and `className` has no effect here.
+ */
 export function ShiftChip({ code, periodCode, state, hue, fontSize }: ShiftChipProps) {
   const isFilled = state === 'worked' || state === 'open';
   return (
