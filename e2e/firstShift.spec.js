@@ -11,6 +11,7 @@ test('a new user signs in, registers a workplace, works a shift and sees what is
   const app = page.frameLocator('iframe[title="Rendeu"]');
   const panel = page.getByRole('complementary', { name: 'Simulator' });
   const pressButton = (name) => app.getByRole('button', { name }).click();
+  const getStatCard = (label) => app.getByText(label, { exact: true }).locator('..');
   const email = `e2e-${randomUUID()}@example.com`;
 
   await page.clock.setFixedTime('2026-10-21T07:00:00-03:00');
@@ -48,8 +49,8 @@ test('a new user signs in, registers a workplace, works a shift and sees what is
     const owedCard = app.getByRole('button', { name: 'Owed, all months' });
     await expect(owedCard).toContainText('R$ 1,500.00');
     await expect(owedCard).toContainText('Next due: 5 Nov');
-    await expect(app.getByText(/^12 h\s*worked$/)).toBeVisible();
-    await expect(app.getByText(/^1\s*shift$/)).toBeVisible();
+    await expect(getStatCard('worked').getByText('12 h', { exact: true })).toBeVisible();
+    await expect(getStatCard('shift').getByText('1', { exact: true })).toBeVisible();
   }
 
   await test.step('Home and the widget show the result', async () => {
