@@ -23,7 +23,8 @@ export function ShiftConflicts({ preview }: { preview: ShiftPreview }) {
     if (!workplace) return '';
     const { start, end } = toShiftInput(shift, workplace.timeZone);
     const times = end ? `${start.time} – ${end.time}` : t('shifts.since', { time: start.time });
-    return `${formatShortDate(start.date)} · ${times} · ${workplace.code}`;
+    const workplaceLabel = overlaps.length > 1 ? workplace.code : workplace.name;
+    return `${formatShortDate(start.date)} · ${times} · ${workplaceLabel}`;
   }
 
   if (error === 'duplicate' && duplicate) {

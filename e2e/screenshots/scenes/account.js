@@ -16,7 +16,7 @@ async function confirmDeletion({ fill, press, t }) {
 }
 
 /** The server answers the account's next sync with the error `code`. */
-function createSignOutScene(code, reason) {
+function createSignOutScene(code, expectedText) {
   return {
     scenario: EMPTY_FREE,
     isIsolated: true,
@@ -25,7 +25,7 @@ function createSignOutScene(code, reason) {
       await page.route('**/account', (route) => route.fulfill({ status: 401, json: { code } }));
       await enterForeground();
     },
-    expectedText: `account.signedOut.${reason}.title`,
+    expectedText,
   };
 }
 
@@ -52,8 +52,11 @@ module.exports = {
     act: confirmDeletion,
     expectedText: 'account.signedOut.deleted.title',
   },
-  'sign-in-session-expired': createSignOutScene('unauthorized', 'expired'),
-  'sign-in-deleted-elsewhere': createSignOutScene('account_deleted', 'deletedElsewhere'),
+  'sign-in-session-expired': createSignOutScene('unauthorized', 'account.signedOut.expired.title'),
+  'sign-in-deleted-elsewhere': createSignOutScene(
+    'account_deleted',
+    'account.deletedElsewhere.title'
+  ),
   'sign-in-email': emailSignIn,
   'sign-in-email-field-error': {
     ...emailSignIn,

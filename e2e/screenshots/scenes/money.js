@@ -5,6 +5,7 @@ const NEW_PAYMENT = '/payments/new?workplaceId=upa&month=2026-09';
 
 module.exports = {
   money: { scenario: PHYSICIAN, path: '/money' },
+  'money-partly-paid': { scenario: PHYSICIAN, path: '/money?month=2026-09' },
   'money-long-values': { path: '/money' },
   'money-overdue': { path: '/money?month=2026-08' },
   'money-future-month': { path: '/money?month=2026-12' },
