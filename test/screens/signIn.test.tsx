@@ -150,7 +150,7 @@ test.each([
   const { adapters, getPathname } = await renderApp({ path: '/sign-in', plan: null });
   adapters.identityProviders.setState({ outcome });
 
-  await pressControl(/Apple/);
+  await pressControl(/Google/);
 
   expect(screen.queryAllByText('Something went wrong. Try again.')).toHaveLength(errorCount);
   expect(getPathname()).toBe('/sign-in');
