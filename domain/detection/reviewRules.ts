@@ -26,13 +26,13 @@ function findConfirmationReason(
   const isOffPlan = isUnplanned || !coversHalf(shift, { start: plannedStart, end: plannedEnd });
   const hasLeftEarlier = shift.reviewReason === 'missingExit';
   if ((isOffPlan || hasLeftEarlier) && findOverlappingShift(shift, otherShifts)) return 'overlap';
-  if (!isFlatPay) return null;
 
   const previous = findPreviousShift(otherShifts, shift.workplaceId, shift.start);
-  if (isUnplanned && previous && shift.start - previous.end <= MAX_BREAK_MS) {
+  if (isFlatPay && isUnplanned && previous && shift.start - previous.end <= MAX_BREAK_MS) {
     return 'followsPreviousShift';
   }
-  return shift.end - shift.start < SHORT_SHIFT_MS ? 'shortDuration' : null;
+  const isShort = shift.end - shift.start < SHORT_SHIFT_MS;
+  return isShort && (isFlatPay || isUnplanned) ? 'shortDuration' : null;
 }
 
 /** Decides whether the just-closed `shift` gets a review, and whether it counts until then. */

@@ -10,6 +10,12 @@ describe('cases that add no pay without an answer', () => {
     });
   });
 
+  test('a 15-minute errand under hourly pay', async () => {
+    const scenario = await createScenario({ terms: HOURLY_TERMS });
+    await scenario.visit('Mon 10:00', 'Mon 10:15');
+    expect(scenario.getExpectedCents()).toBe(0);
+  });
+
   test('an arrival that matches the end of a missed plan of a second contract in the building', async () => {
     const scenario = await createScenario();
     const otherContract = scenario.addWorkplace();
@@ -93,7 +99,7 @@ describe('thresholds', () => {
   test.each([
     [{}, 'Mon 08:59', ['shortDuration']],
     [{}, 'Mon 09:00', []],
-    [HOURLY_TERMS, 'Mon 07:30', []],
+    [HOURLY_TERMS, 'Mon 07:30', ['shortDuration']],
     [{ ...HOURLY_TERMS, fixedWindowH: 6 }, 'Mon 07:30', ['shortDuration']],
     [{}, 'Mon 22:00', []],
     [{}, 'Mon 22:01', ['lateExit']],

@@ -22,11 +22,21 @@ test('a payment counts in the year in which it was received', async () => {
 
 test('pay per hour ignores salaried months without recorded shifts', async () => {
   const context = await createTestContext();
-  const workplace = insertSalariedWorkplace(context, { validFromMonth: '2026-01' });
+  const workplace = insertSalariedWorkplace(context, {
+    validFromMonth: '2026-01',
+    contractHoursMonth: 48,
+  });
   insertDayShifts(context, workplace, ['2026-10-01', '2026-10-02', '2026-10-03', '2026-10-04']);
   expect(readYearSummary(context, 2026).workplaces).toMatchObject([
     { totals: { counted: { countedMinutes: 2_880 } }, hourlyPayCents: 25_000 },
   ]);
+});
+
+test('pay per hour uses the contracted hours when fewer are recorded', async () => {
+  const context = await createTestContext();
+  const workplace = insertSalariedWorkplace(context, { contractHoursMonth: 120 });
+  insertDayShifts(context, workplace, ['2026-10-01']);
+  expect(readYearSummary(context, 2026).workplaces).toMatchObject([{ hourlyPayCents: 10_000 }]);
 });
 
 const month = fc.nat(35).map((index) => addMonthsToMonth('2024-06', index));

@@ -40,12 +40,18 @@ function sumIncome(payments: readonly Payment[]): IncomeTotals {
   return { grossCents: sumCents([netCents, withheldCents]), withheldCents, netCents };
 }
 
+/** A salary pays for the contracted hours, also when the user records only some of them. */
+function getPaidMinutes({ counted, salaryCents, terms }: MonthBalance): number {
+  const contractMinutes = salaryCents > 0 ? (terms.contractHoursMonth ?? 0) * 60 : 0;
+  return Math.max(counted.countedMinutes, contractMinutes);
+}
+
 /** A salary in a month without recorded shifts would inflate the result, so it is left out. */
 function calculateHourlyPay(balances: readonly MonthBalance[]): Cents | null {
   const workedBalances = balances.filter((balance) => balance.counted.countedMinutes > 0);
   if (workedBalances.length === 0) return null;
-  const { expectedCents, counted } = sumBalances(workedBalances);
-  return scaleCents(expectedCents, 60, counted.countedMinutes);
+  const paidMinutes = workedBalances.reduce((sum, balance) => sum + getPaidMinutes(balance), 0);
+  return scaleCents(sumBalances(workedBalances).expectedCents, 60, paidMinutes);
 }
 
 export function readYearSummary(context: DatabaseContext, year: number): YearSummary {
