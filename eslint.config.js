@@ -130,7 +130,10 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { files: ['**/*.{js,jsx}'], languageOptions: { globals: globals.node } },
-  { files: ['benchmark/**', 'e2e/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['benchmark/**', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: globals.browser },
+  },
   productCodeConfig,
   ...[...LAYERS, ...OTHER_DIRECTORIES].map(restrictDirectoryImports),
   restrictImports('{native,widgets}/**', ['app']),
