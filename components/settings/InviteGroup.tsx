@@ -11,7 +11,7 @@ export function InviteGroup() {
   const account = useAccount();
 
   return (
-    <ListGroup>
+    <ListGroup title={t('settings.groups.invites')}>
       <ListRow
         icon="gift-outline"
         title={t('account.referrals.title')}

@@ -47,9 +47,12 @@ export function Banner({
         ) : null}
         {message ? <Text variant="label">{message}</Text> : null}
         {actionLabel ? (
-          <Text variant="label" weight="semibold" color={color} className="mt-1">
-            {actionLabel}
-          </Text>
+          <View className="mt-1 flex-row items-center">
+            <Text variant="label" weight="semibold" color={color} className="shrink">
+              {actionLabel}
+            </Text>
+            <Icon name="chevron-right" size={18} color={color} />
+          </View>
         ) : null}
       </View>
     </>

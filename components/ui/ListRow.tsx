@@ -6,6 +6,8 @@ import { Text } from '~/components/ui/Text';
 import { useTitleWidth } from '~/components/ui/useTitleWidth';
 
 const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 py-3';
+/** Fits a usual workplace name on one line. */
+const TILE_ROW_TITLE_WIDTH = 132;
 
 interface ListRowProps {
   title: string;
@@ -40,7 +42,7 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !isDestructive,
   accessibilityLabel,
 }: ListRowProps) {
-  const titleWidth = useTitleWidth(title);
+  const titleWidth = useTitleWidth(title, leading ? TILE_ROW_TITLE_WIDTH : undefined);
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primaryText'} />)}

@@ -6,8 +6,8 @@ import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { ThemeScope } from '~/components/ui/ThemeScope';
 
-/** Clears the tab bar and a form's footer button. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar and a form's footer. */
+const BOTTOM_OFFSET = 116;
 const TOP_OFFSET = 12;
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
 

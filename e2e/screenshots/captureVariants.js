@@ -33,6 +33,16 @@ function measureHiddenHeight(page) {
   });
 }
 
+/** Returns the height that shows all content. Some layouts grow with it, so it is measured twice. */
+async function growViewport(page, { width, height }, knownHiddenHeight) {
+  if (knownHiddenHeight !== undefined) return height + knownHiddenHeight;
+  const fullHeight = Math.min(height + (await measureHiddenHeight(page)), MAX_FULL_HEIGHT);
+  if (fullHeight === height) return height;
+  await page.setViewportSize({ width, height: fullHeight });
+  await waitForStableLayout(page);
+  return Math.min(fullHeight + (await measureHiddenHeight(page)), MAX_FULL_HEIGHT);
+}
+
 async function captureColorSchemes(page, viewport, getFilePath) {
   await page.setViewportSize(viewport);
   for (const colorScheme of COLOR_SCHEMES) {
@@ -52,10 +62,9 @@ async function captureVariants(page, scene, language, viewport) {
     `${OUTPUT_DIRECTORY}/${scene.name}/${getName(colorScheme)}${suffix}.png`;
 
   await captureColorSchemes(page, viewport, getFilePath);
-  const hiddenHeight = scene.hiddenHeight ?? (await measureHiddenHeight(page));
-  const suffix = hiddenHeight > 0 ? '-full' : '';
+  const height = await growViewport(page, viewport, scene.hiddenHeight);
+  const suffix = height > viewport.height ? '-full' : '';
   if (suffix) {
-    const height = Math.min(viewport.height + hiddenHeight, MAX_FULL_HEIGHT);
     await captureColorSchemes(page, { ...viewport, height }, (colorScheme) =>
       getFilePath(colorScheme, suffix)
     );

@@ -114,7 +114,7 @@ describe('the shift form', () => {
       const other = insertWorkplace(context, { code: 'SC', createdAt: context.now });
       insertShift(context, other, '2026-10-05 13:00', '2026-10-05 19:00');
     });
-    expect(screen.getByText(/5 Oct · 13:00 – 19:00 · SC/)).toBeOnTheScreen();
+    expect(screen.getByText(/5 Oct · 13:00 – 19:00 · Santa Casa/)).toBeOnTheScreen();
     await pressControl('Save shift');
     expect(listAllShifts(app)).toHaveLength(2);
   });
