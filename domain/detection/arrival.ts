@@ -5,7 +5,11 @@ import type {
   DetectionState,
   PresenceState,
 } from '~/domain/detection/detectionState';
-import { isInMatchWindow, matchPlannedShift } from '~/domain/detection/plannedShifts';
+import {
+  findInterruptedShift,
+  isInMatchWindow,
+  matchPlannedShift,
+} from '~/domain/detection/plannedShifts';
 import { findPreviousShift, hasFlatPay, listClosedShifts } from '~/domain/detection/shiftTimes';
 import { LOST_EXIT_MS, REENTRY_WINDOW_MS } from '~/domain/detection/thresholds';
 import { createShiftData, type ShiftData } from '~/domain/shifts/shift';
@@ -61,9 +65,7 @@ function openShiftAt(state: DetectionState, start: Instant, plannedShift?: Shift
   }
   const workplaceId = state.workplace.id;
   // Without flat pay a break divides a planned shift, and the rest of an extra shift is extra too.
-  const interruptedShift = listClosedShifts(state.nearbyShifts, workplaceId).find(
-    (shift) => !shift.endTyped && isInMatchWindow(shift, start)
-  );
+  const interruptedShift = findInterruptedShift(state.nearbyShifts, { workplaceId, start });
   const kind = interruptedShift?.kind ?? 'workload';
   return createShiftData({ id: state.createId(), workplaceId, kind, ...openFields });
 }

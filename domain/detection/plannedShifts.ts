@@ -7,6 +7,7 @@ import {
   getOverlapMs,
   hasEnd,
   type Interval,
+  listClosedShifts,
 } from '~/domain/detection/shiftTimes';
 import { EARLY_ARRIVAL_MS, OVERRUN_TOLERANCE_MS } from '~/domain/detection/thresholds';
 import type { ShiftData } from '~/domain/shifts/shift';
@@ -21,6 +22,16 @@ function listPlannedShifts({ nearbyShifts, workplace }: DetectionState): Bounded
 export function isInMatchWindow({ plannedStart, plannedEnd }: ShiftData, instant: Instant) {
   if (plannedStart === null || plannedEnd === null) return false;
   return plannedStart - EARLY_ARRIVAL_MS <= instant && instant < plannedEnd;
+}
+
+/** Returns the closed shift whose planned times include the arrival at `start`, after a break. */
+export function findInterruptedShift(
+  shifts: readonly ShiftData[],
+  { workplaceId, start }: Pick<ShiftData, 'workplaceId' | 'start'>
+): ShiftData | undefined {
+  return listClosedShifts(shifts, workplaceId).find(
+    (shift) => !shift.endTyped && isInMatchWindow(shift, start)
+  );
 }
 
 /** The nearest start wins. */

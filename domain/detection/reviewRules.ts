@@ -1,5 +1,5 @@
 import type { DetectionState } from '~/domain/detection/detectionState';
-import { coversHalf } from '~/domain/detection/plannedShifts';
+import { coversHalf, findInterruptedShift } from '~/domain/detection/plannedShifts';
 import type { ReviewReason } from '~/domain/detection/reviewReason';
 import {
   type BoundedShift,
@@ -32,7 +32,8 @@ function findConfirmationReason(
     return 'followsPreviousShift';
   }
   const isShort = shift.end - shift.start < SHORT_SHIFT_MS;
-  return isShort && (isFlatPay || isUnplanned) ? 'shortDuration' : null;
+  const isWithinPlan = !isUnplanned || findInterruptedShift(otherShifts, shift) !== undefined;
+  return isShort && (isFlatPay || !isWithinPlan) ? 'shortDuration' : null;
 }
 
 /** Decides whether the just-closed `shift` gets a review, and whether it counts until then. */

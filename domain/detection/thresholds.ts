@@ -9,7 +9,7 @@ export const EARLY_ARRIVAL_MS = 2 * HOUR_MS;
 /** A repeated enter this long after the last close implies a lost exit. */
 export const LOST_EXIT_MS = 8 * HOUR_MS;
 
-/** A shorter shift needs confirmation when it is unplanned or has flat pay. */
+/** A shorter shift needs confirmation when it is outside any plan or has flat pay. */
 export const SHORT_SHIFT_MS = 2 * HOUR_MS;
 /** Under flat pay, an unplanned shift this soon after another needs confirmation. */
 export const MAX_BREAK_MS = 6 * HOUR_MS;
