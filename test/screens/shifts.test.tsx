@@ -111,7 +111,7 @@ describe('the shift form', () => {
 
   test('warns of an overlap at another workplace and still saves', async () => {
     const app = await renderNewShift({}, (context) => {
-      const other = insertWorkplace(context, { code: 'SC', createdAt: context.now });
+      const other = insertWorkplace(context, { name: 'Santa Casa', createdAt: context.now });
       insertShift(context, other, '2026-10-05 13:00', '2026-10-05 19:00');
     });
     expect(screen.getByText(/5 Oct · 13:00 – 19:00 · Santa Casa/)).toBeOnTheScreen();
