@@ -15,7 +15,7 @@ interface AmountColumn {
 const HORIZONTAL_PADDING = 72;
 const COLUMN_GAP = 16;
 /** The mean width of a character of an amount or its label, at the default text size. */
-const CHARACTER_WIDTH = 8.4;
+const CHARACTER_WIDTH = 8;
 
 /** Labelled amounts in a card: side by side, or one per line when they do not fit. */
 export function AmountColumns({ columns }: { columns: AmountColumn[] }) {
