@@ -14,17 +14,23 @@ const PACKAGE_ROOT_IMPORTS = ['date-fns', 'date-fns/locale', '@expo/vector-icons
   message: 'Import the single module. Metro bundles everything that the package root exports.',
 }));
 
+const ZOD_4_IMPORTS = ['zod', 'zod/v4', 'zod/mini'].map((name) => ({
+  name,
+  message: 'Import zod/v3. Metro bundles all locales and JSON Schema converters of Zod 4.',
+}));
+
 function restrictImports(files, forbiddenDirectories, extraPatterns = []) {
   const directoryPattern = {
     regex: `^~/(${['dev', 'test', 'e2e', ...forbiddenDirectories].join('|')})(/|$)`,
     message: 'This import goes against the direction described in docs/architecture.md.',
   };
   const relativePattern = { regex: '^\\.\\./(?!global\\.css$)', message: 'Use the ~/ alias.' };
+  const paths = [...PACKAGE_ROOT_IMPORTS, ...ZOD_4_IMPORTS];
   const patterns = [directoryPattern, relativePattern, ...extraPatterns];
   return {
     files: [files],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_ROOT_IMPORTS, patterns }] },
+    rules: { 'no-restricted-imports': ['error', { paths, patterns }] },
   };
 }
 

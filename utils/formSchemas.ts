@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_NOTES_LENGTH } from '~/domain/limits';
 import { MAX_AMOUNT_CENTS, parseAmount, type Cents } from '~/domain/money';
@@ -17,7 +17,7 @@ export function rejectValue(
   key: TranslationKey,
   path: string[] = []
 ): never {
-  context.addIssue({ code: 'custom', message: key, path });
+  context.addIssue({ code: 'custom', message: key, path, fatal: true });
   return z.NEVER;
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Payment } from '~/database/schema';
 import { type Cents, clampToZero, subtractCents } from '~/domain/money';

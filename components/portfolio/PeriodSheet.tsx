@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button, Chip, DateField, Sheet } from '~/components/ui';
 import { getDateInMonth, getMonthOfDate, type LocalDate } from '~/domain/dates';
@@ -14,7 +14,7 @@ const rangeSchema = z
   .object({ fromDate: z.string().nullable(), toDate: z.string().nullable() })
   .refine(({ fromDate, toDate }) => !fromDate || !toDate || fromDate <= toDate, {
     path: ['toDate'],
-    error: asErrorKey('documents.portfolio.period.reversed'),
+    message: asErrorKey('documents.portfolio.period.reversed'),
   });
 
 function listPresets(today: LocalDate) {

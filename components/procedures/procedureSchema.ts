@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_PROCEDURE_NAME_LENGTH, MAX_PROCEDURE_QUANTITY } from '~/domain/procedures/procedure';
 import { asErrorKey, notesSchema } from '~/utils/formSchemas';

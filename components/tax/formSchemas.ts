@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PAY_ITEM_KINDS, PAY_ITEM_TAXATIONS } from '~/domain/ledger/payItem';
 import { MAX_NAME_LENGTH } from '~/domain/limits';

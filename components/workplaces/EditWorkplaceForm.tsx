@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FormScreen, SectionHeader } from '~/components/ui';
 import { createDetailsSchema, toDetailsInput } from '~/components/workplaces/detailsSchema';

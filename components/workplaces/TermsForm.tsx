@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Banner, FormScreen, IconButton, MonthField } from '~/components/ui';
 import { OptionalTermsFields } from '~/components/workplaces/OptionalTermsFields';

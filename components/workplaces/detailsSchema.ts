@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH } from '~/domain/limits';
 import { formatCnpj, parseCnpj } from '~/domain/workplaces/cnpj';
@@ -39,7 +39,7 @@ export function createDetailsSchema(usedCodes: readonly string[]) {
     })
     .refine(({ detectionEnabled, pin }) => !detectionEnabled || pin !== null, {
       path: ['pin'],
-      error: asErrorKey('workplaces.errors.pinRequired'),
+      message: asErrorKey('workplaces.errors.pinRequired'),
     })
     .transform(({ pin, code, ...details }): WorkplaceDetails => ({
       ...details,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Month } from '~/domain/dates';
 import { type ContributionScheme, EMPLOYMENT_TYPES, PAY_TYPES } from '~/domain/workplaces/payTerms';
@@ -34,12 +34,12 @@ const inputSchema = z.object({
   weekendRate: z.string(),
   weekendNightRate: z.string(),
   fridayNightIsWeekend: z.boolean(),
-  fixedWindowH: z.literal([6, 12, null]),
+  fixedWindowH: z.union([z.literal(6), z.literal(12), z.null()]),
   contractHours: z.string(),
   payDay: z.number(),
   paymentDelayMonths: z.number(),
   employment: z.enum(EMPLOYMENT_TYPES),
-  schemeKind: z.literal(['general', 'federal', 'flatRate', 'resident', null]),
+  schemeKind: z.enum(['general', 'federal', 'flatRate', 'resident']).nullable(),
   hasFederalCeiling: z.boolean(),
   flatRate: z.string(),
   flatRateCeiling: z.string(),
@@ -52,12 +52,17 @@ export type TermsInput = z.input<typeof inputSchema>;
 function parseField<Output>(
   input: TermsInput,
   name: keyof TermsInput,
-  schema: z.ZodType<Output>,
+  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
   context: z.RefinementCtx
 ): Output {
   const result = schema.safeParse(input[name]);
   if (result.success) return result.data;
-  context.addIssue({ code: 'custom', path: [name], message: result.error.issues[0]?.message });
+  context.addIssue({
+    code: 'custom',
+    path: [name],
+    message: result.error.issues[0]?.message,
+    fatal: true,
+  });
   return z.NEVER;
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const hasAtMostDecimals = (digitCount: number) => (value: number) =>
   Number(value.toFixed(digitCount)) === value;
@@ -32,7 +32,7 @@ const reductionSchema = z
 /** A table as published, in decimal BRL. Fields that a newer server adds are dropped. */
 export const taxTableFileSchema = z.object({
   version: z.string().min(1),
-  validFrom: z.iso.date(),
+  validFrom: z.string().date(),
   source: z.string().optional(),
   socialBrackets: socialBracketsSchema,
   socialCeiling: amountSchema,
@@ -44,7 +44,7 @@ export const taxTableFileSchema = z.object({
   reduction: reductionSchema.optional(),
   annual: z
     .object({
-      year: z.int(),
+      year: z.number().int(),
       brackets: incomeBracketsSchema,
       simplifiedRatePct: ratePctSchema,
       simplifiedLimit: amountSchema,

@@ -6,7 +6,7 @@ import { runExpo } from './runExpo';
 const PLATFORMS = ['ios', 'android'] as const;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-export const BUNDLE_TARGET_MEGABYTES = 7;
+export const MAX_BUNDLE_MEGABYTES = 7;
 
 export interface Bundle {
   platform: (typeof PLATFORMS)[number];

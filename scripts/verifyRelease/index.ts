@@ -8,5 +8,7 @@ if (failures.length > 0) {
   console.error(failures.join('\n'));
   process.exitCode = 1;
 } else {
-  console.log('The native projects are complete, and the bundles hold no development code.');
+  console.log(
+    'The native projects are complete, and the bundles are within the size limit and hold no development code.'
+  );
 }

@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { RECORD_TABLES, type TableKey } from '~/database/queries/userRecords';
 import { MAX_DEPENDENT_COUNT, MAX_NAME_LENGTH } from '~/domain/limits';
@@ -13,16 +13,21 @@ import { isInstantColumn } from '~/services/backup/backupFormat';
 /** Total owed is summed month by month, so a mistyped year must not add centuries. */
 const SUPPORTED_YEAR_PATTERN = /^(?:19|20|21)\d\d-/;
 
+/** zod also accepts an offset without a colon, for which `Date.parse` is not specified. */
+const TIME_ZONE_SUFFIX_PATTERN = /(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
+
 /** SQLite ends a string at its first NUL character. */
-const textSchema = z.string().refine((text) => !text.includes('\0'));
-const dateSchema = z.iso.date().regex(SUPPORTED_YEAR_PATTERN);
+const textSchema = z.string().regex(/^[^\0]*$/);
+const dateSchema = z.string().date().regex(SUPPORTED_YEAR_PATTERN);
 const monthSchema = textSchema.regex(SUPPORTED_YEAR_PATTERN);
-const instantSchema = z.iso
+const instantSchema = z
+  .string()
   .datetime({ offset: true })
   .regex(SUPPORTED_YEAR_PATTERN)
+  .regex(TIME_ZONE_SUFFIX_PATTERN)
   .transform((text) => Date.parse(text));
 const percentSchema = z.number().min(0).max(100);
-const weekdaySchema = z.int().min(0).max(6);
+const weekdaySchema = z.number().int().min(0).max(6);
 
 const contributionSchemeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('general') }),
@@ -30,7 +35,7 @@ const contributionSchemeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('flatRate'),
     ratePct: percentSchema,
-    ceilingCents: z.int().min(0).max(MAX_AMOUNT_CENTS).nullable(),
+    ceilingCents: z.number().int().min(0).max(MAX_AMOUNT_CENTS).nullable(),
   }),
   z.object({ kind: z.literal('resident'), ratePct: percentSchema }),
 ]);
@@ -39,10 +44,17 @@ const recurrenceRuleSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('weekly'),
     weekdays: z.array(weekdaySchema).min(1).max(7),
-    intervalWeeks: z.int().min(1).max(MAX_INTERVAL_WEEKS),
+    intervalWeeks: z.number().int().min(1).max(MAX_INTERVAL_WEEKS),
   }),
-  z.object({ kind: z.literal('everyNDays'), intervalDays: z.int().min(1).max(MAX_INTERVAL_DAYS) }),
-  z.object({ kind: z.literal('nthWeekday'), weekday: weekdaySchema, ordinal: z.literal(ORDINALS) }),
+  z.object({
+    kind: z.literal('everyNDays'),
+    intervalDays: z.number().int().min(1).max(MAX_INTERVAL_DAYS),
+  }),
+  z.object({
+    kind: z.literal('nthWeekday'),
+    weekday: weekdaySchema,
+    ordinal: z.number().refine((value) => ORDINALS.some((ordinal) => ordinal === value)),
+  }),
 ]);
 
 const SCHEMAS_BY_COLUMN_NAME: Record<string, z.ZodType> = {
@@ -66,9 +78,9 @@ function createValueSchema(column: SQLiteColumn): z.ZodType {
     case 'SQLiteBoolean':
       return z.boolean();
     case 'SQLiteInteger':
-      return z.int();
+      return z.number().int().safe();
     case 'SQLiteReal':
-      return z.number();
+      return z.number().finite();
     case 'SQLiteText':
       if (/(?:date|_on)$/.test(column.name)) return dateSchema;
       return column.name.endsWith('month') ? monthSchema : textSchema;
@@ -96,6 +108,6 @@ export const fileSchema = z.object({
   profile: z.object({
     name: profileTextSchema,
     crm: profileTextSchema,
-    dependents: z.int().min(0).max(MAX_DEPENDENT_COUNT),
+    dependents: z.number().int().min(0).max(MAX_DEPENDENT_COUNT),
   }),
 });

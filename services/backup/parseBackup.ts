@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { TABLE_KEYS, type TableKey, type UserRecords } from '~/database/queries/userRecords';
 import type { Instant } from '~/domain/dates';
@@ -11,7 +11,7 @@ export interface Backup {
   records: UserRecords;
 }
 
-const headerSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT) }).passthrough();
 
 function parseJson(text: string): unknown {
   // Decoding yields U+FFFD for bytes that are not UTF-8. An export writes that character escaped.
@@ -26,14 +26,14 @@ function parseJson(text: string): unknown {
 }
 
 function parseValue<Output>(
-  schema: z.ZodType<Output>,
+  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
   input: unknown,
   details: BackupErrorDetails = {}
 ): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const path = result.error.issues[0]?.path ?? [];
-  const value = path.reduce((parent, key) => Object(parent)[key], input);
+  const value = path.reduce<unknown>((parent, key) => Object(parent)[key], input);
   const field = path.join('.') || (details.field ?? details.record?.tableKey);
   throw new BackupError(value === undefined ? 'missingField' : 'invalidField', {
     ...details,
@@ -54,7 +54,7 @@ export function parseBackup(text: string): Backup {
   const { data: file } = headerSchema.safeParse(parseJson(text));
   if (!file) throw new BackupError('foreignFile');
 
-  const version = parseValue(z.int().min(1), file.version, { field: 'version' });
+  const version = parseValue(z.number().int().min(1), file.version, { field: 'version' });
   if (version > BACKUP_VERSION) throw new BackupError('newerVersion', { value: version });
 
   const { exportedAt, profile } = parseValue(fileSchema, file);

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DocumentScreen } from '~/components/documents/DocumentScreen';
 import { usePortfolioHtml } from '~/hooks/documents/useDocumentHtml';
 import { useToday } from '~/hooks/useDatabaseQuery';
 
 const paramsSchema = z.object({
-  fromDate: z.iso.date().nullable().catch(null),
-  toDate: z.iso.date().nullable().catch(null),
+  fromDate: z.string().date().nullable().catch(null),
+  toDate: z.string().date().nullable().catch(null),
   category: z.string().nullable().catch(null),
   search: z.string().catch(''),
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ShiftFormScreen } from '~/components/shifts/form/ShiftFormScreen';
 import { createFormValues } from '~/components/shifts/form/shiftFormValues';
@@ -10,7 +10,7 @@ import { Screen } from '~/components/ui';
 import { useToday } from '~/hooks/useDatabaseQuery';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
 
-const dateSchema = z.iso.date().startsWith('20');
+const dateSchema = z.string().date().startsWith('20');
 
 export default function NewShiftRoute() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { procedureSchema } from '~/components/procedures/procedureSchema';
 import { contractHoursSchema } from '~/components/workplaces/termsSchema';
