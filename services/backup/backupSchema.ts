@@ -13,8 +13,8 @@ import { isInstantColumn } from '~/services/backup/backupFormat';
 /** Total owed is summed month by month, so a mistyped year must not add centuries. */
 const SUPPORTED_YEAR_PATTERN = /^(?:19|20|21)\d\d-/;
 
-/** zod also accepts an offset without a colon, for which `Date.parse` is not specified. */
-const TIME_ZONE_SUFFIX_PATTERN = /(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
+/** Zod's `datetime` also accepts a time without seconds and an offset without a colon. */
+const RFC_3339_TIME_PATTERN = /T\d\d:\d\d:[\d.]+(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
 
 /** SQLite ends a string at its first NUL character. */
 const textSchema = z.string().regex(/^[^\0]*$/);
@@ -24,7 +24,7 @@ const instantSchema = z
   .string()
   .datetime({ offset: true })
   .regex(SUPPORTED_YEAR_PATTERN)
-  .regex(TIME_ZONE_SUFFIX_PATTERN)
+  .regex(RFC_3339_TIME_PATTERN)
   .transform((text) => Date.parse(text));
 const percentSchema = z.number().min(0).max(100);
 const weekdaySchema = z.number().int().min(0).max(6);
