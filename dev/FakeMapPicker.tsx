@@ -2,11 +2,11 @@ import { useState, type PointerEvent } from 'react';
 
 import { LOGO_PATHS } from '~/constants/logo';
 import { useTheme } from '~/contexts/ThemeContext';
+import { METERS_PER_DEGREE } from '~/domain/detection/distance';
 import type { Coordinate } from '~/types/geofencing';
 import type { MapPickerProps } from '~/types/platformComponents';
 
 const DEFAULT_CENTER: Coordinate = { lat: -23.5572, lng: -46.6691 };
-const METERS_PER_DEGREE = 111_320;
 const MAP_COLORS = {
   light: { block: '#e9ebee', street: '#ffffff', park: '#cfe8cf', river: '#b9dcf5' },
   dark: { block: '#23262d', street: '#363a44', park: '#1f3a29', river: '#1c3850' },

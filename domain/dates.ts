@@ -18,12 +18,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** Returns noon of `date` in the device's zone, which no daylight saving change skips. */
 export function parseLocalDate(date: LocalDate): Date {
-  return new Date(
-    Number(date.slice(0, 4)),
-    Number(date.slice(5, 7)) - 1,
-    Number(date.slice(8)),
-    12
-  );
+  return new Date(getYear(date), Number(date.slice(5, 7)) - 1, Number(date.slice(8)), 12);
 }
 
 export function formatLocalDate(date: Date): LocalDate {
@@ -38,6 +33,15 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
   return differenceInCalendarDays(parseLocalDate(toDate), parseLocalDate(fromDate));
 }
 
+/** Returns the difference of the displayed times: 07:00:50 to 19:00:10 is 720 minutes. */
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.floor(end / MINUTE_MS) - Math.floor(start / MINUTE_MS);
+}
+
+export function getYear(dateOrMonth: LocalDate | Month): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: LocalDate): number {
   return parseLocalDate(date).getDay();
@@ -48,7 +52,7 @@ export function getMonthOfDate(date: LocalDate): Month {
 }
 
 export function addMonthsToMonth(month: Month, monthCount: number): Month {
-  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + monthCount;
+  const monthIndex = getYear(month) * 12 + Number(month.slice(5)) - 1 + monthCount;
   return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 

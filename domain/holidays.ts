@@ -1,4 +1,4 @@
-import { addDaysToDate, type LocalDate } from '~/domain/dates';
+import { addDaysToDate, getYear, type LocalDate } from '~/domain/dates';
 
 const HOLIDAY_BY_MONTH_DAY = {
   '01-01': 'newYear',
@@ -27,7 +27,7 @@ function getEasterDate(year: number): LocalDate {
 
 /** Returns the Brazilian national holiday on `date`, if any. */
 export function findHoliday(date: LocalDate): Holiday | undefined {
-  const year = Number(date.slice(0, 4));
+  const year = getYear(date);
   const fixedHolidays: Partial<Record<string, FixedHoliday>> = HOLIDAY_BY_MONTH_DAY;
   const holiday = fixedHolidays[date.slice(5)];
   if (holiday === 'blackConsciousness' && year < BLACK_CONSCIOUSNESS_FIRST_YEAR) return undefined;

@@ -1,6 +1,6 @@
 import type { Language } from '~/locales/language';
 
-export type DateStyle =
+type DateStyle =
   'short' | 'shortWithYear' | 'long' | 'shortWithWeekday' | 'longWithWeekday' | 'numeric';
 
 export interface Notation {

@@ -5,17 +5,17 @@ import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-
 
 import { Note } from '~/components/ui';
 import { useTheme } from '~/contexts/ThemeContext';
+import { METERS_PER_DEGREE } from '~/domain/detection/distance';
 import { getAppConfig } from '~/native/appConfig';
 import type { Coordinate } from '~/types/geofencing';
 import type { MapPickerProps } from '~/types/platformComponents';
 
 const BRAZIL: Region = { latitude: -15, longitude: -52, latitudeDelta: 36, longitudeDelta: 36 };
-const METERS_PER_LATITUDE_DEGREE = 111_320;
 const VISIBLE_RADIUS_COUNT = 3.5;
 const CIRCLE_ALPHA_HEX = '33';
 
 function getRegion({ lat, lng }: Coordinate, radiusM: number): Region {
-  const delta = (radiusM * VISIBLE_RADIUS_COUNT) / METERS_PER_LATITUDE_DEGREE;
+  const delta = (radiusM * VISIBLE_RADIUS_COUNT) / METERS_PER_DEGREE;
   return { latitude: lat, longitude: lng, latitudeDelta: delta, longitudeDelta: delta };
 }
 

@@ -61,3 +61,8 @@ export async function closeAccountStore(
   stores.delete(accountId);
   (await pendingStore)?.close();
 }
+
+/** False after a sign-out, which can happen during any `await`. */
+export function isAccountActive({ accountId, adapters }: AccountStore): boolean {
+  return adapters.deviceStore.get('activeAccountId') === accountId;
+}

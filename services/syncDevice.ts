@@ -1,5 +1,5 @@
 import { resolveLanguage } from '~/locales/i18n';
-import type { AccountStore } from '~/services/accountStore';
+import { type AccountStore, isAccountActive } from '~/services/accountStore';
 import { createDatabaseContext } from '~/services/databaseContext';
 import { listOpenShiftNotifications } from '~/services/detection/openShiftNotifications';
 import { stopGeofences, syncGeofences } from '~/services/detection/syncGeofences';
@@ -20,7 +20,7 @@ function enqueueTask(adapters: PlatformAdapters, runTask: () => Promise<void>): 
 
 async function publishState(store: AccountStore): Promise<void> {
   const { adapters } = store;
-  if (adapters.deviceStore.get('activeAccountId') !== store.accountId) return;
+  if (!isAccountActive(store)) return;
 
   const context = createDatabaseContext(store.database, adapters);
   const language = resolveLanguage(adapters);

@@ -1,6 +1,7 @@
 import { YearScreen } from '~/components/money/YearScreen';
+import { getYear } from '~/domain/dates';
 import { useMonthParam } from '~/hooks/useMonthParam';
 
 export default function YearRoute() {
-  return <YearScreen initialYear={Number(useMonthParam().slice(0, 4))} />;
+  return <YearScreen initialYear={getYear(useMonthParam())} />;
 }

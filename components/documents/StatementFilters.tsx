@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipGroup, MonthSelector, SegmentedControl, YearSelector } from '~/components/ui';
+import { getYear } from '~/domain/dates';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 import type { StatementFilter } from '~/services/documents/statement';
 
@@ -30,7 +31,7 @@ export function StatementFilters({ filter, onChange }: StatementFiltersProps) {
         <MonthSelector month={filter.month} onChange={(month) => onChange({ ...filter, month })} />
       ) : (
         <YearSelector
-          year={Number(filter.month.slice(0, 4))}
+          year={getYear(filter.month)}
           onChange={(year) => onChange({ ...filter, month: `${year}${filter.month.slice(4)}` })}
         />
       )}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod/v3';
 
 import { Button, Chip, DateField, Sheet } from '~/components/ui';
-import { getDateInMonth, getMonthOfDate, type LocalDate } from '~/domain/dates';
+import { getDateInMonth, getMonthOfDate, getYear, type LocalDate } from '~/domain/dates';
 import type { DateRange } from '~/domain/procedures/portfolio';
 import { useToday } from '~/hooks/useDatabaseQuery';
 import { asErrorKey } from '~/utils/formSchemas';
@@ -19,7 +19,7 @@ const rangeSchema = z
 
 function listPresets(today: LocalDate) {
   const month = getMonthOfDate(today);
-  const year = Number(today.slice(0, 4));
+  const year = getYear(today);
   return [
     { name: 'all', fromDate: null, toDate: null },
     { name: 'month', fromDate: `${month}-01`, toDate: getDateInMonth(month, 31) },

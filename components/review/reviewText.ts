@@ -1,4 +1,4 @@
-import { type Instant, MINUTE_MS } from '~/domain/dates';
+import { countMinutesBetween, type Instant } from '~/domain/dates';
 import type { ReviewAnswer, ReviewCase } from '~/domain/detection/reviewCases';
 import { subtractCents } from '~/domain/money';
 import { toLocalDateTime } from '~/domain/timeZones';
@@ -11,7 +11,7 @@ export function createReviewText(reviewCase: ReviewCase, t: Translator, formatte
   const { formatCompactAmount, formatDuration, formatShortDate } = formatter;
   const formatTime = (instant: Instant) => toLocalDateTime(instant, workplace.timeZone).time;
   const formatSpan = (start: Instant, end: Instant) =>
-    formatDuration(Math.floor(end / MINUTE_MS) - Math.floor(start / MINUTE_MS));
+    formatDuration(countMinutesBetween(start, end));
 
   function getQuestion(): string {
     const duration = formatSpan(shift.start, shift.end ?? suggestedTimes.end);

@@ -4,10 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { YearSelector } from '~/components/ui/YearSelector';
-import { listMonths, type Month } from '~/domain/dates';
+import { getYear, listMonths, type Month } from '~/domain/dates';
 import { useFormatter } from '~/hooks/useFormatter';
-
-const getYear = (month: Month) => Number(month.slice(0, 4));
 
 export interface MonthRange {
   minMonth?: Month;

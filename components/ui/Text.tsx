@@ -26,7 +26,7 @@ const WEIGHT_STYLES = StyleSheet.create({
   bold: { fontWeight: '700' },
 });
 
-export type TextVariant = keyof typeof VARIANT_STYLES;
+type TextVariant = keyof typeof VARIANT_STYLES;
 
 const LINE_HEIGHT_STYLES = StyleSheet.create({
   display: { lineHeight: 41 },

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Month } from '~/domain/dates';
+import { MAX_CONTRACT_HOURS } from '~/domain/limits';
 import { type ContributionScheme, EMPLOYMENT_TYPES, PAY_TYPES } from '~/domain/workplaces/payTerms';
 import type { TermsDraft } from '~/domain/workplaces/termsHistory';
 import type { Formatter } from '~/utils/format';
@@ -12,7 +13,6 @@ import {
   rejectValue,
 } from '~/utils/formSchemas';
 
-const MAX_CONTRACT_HOURS = 31 * 24;
 const SUGGESTED_FLAT_RATE_PCT = 14;
 export const RESIDENT_RATE_PCTS = [11, 20] as const;
 

@@ -23,6 +23,20 @@ export function listMonthPayments(
     .all();
 }
 
+/** Returns the payments for the months worked from `fromMonth` through `toMonth`. */
+export function listPaymentsForMonths(
+  database: AppDatabase,
+  fromMonth: Month,
+  toMonth: Month
+): Payment[] {
+  return database
+    .select()
+    .from(payments)
+    .where(between(payments.month, fromMonth, toMonth))
+    .orderBy(payments.month, payments.receivedOn)
+    .all();
+}
+
 /** Returns the payments received from `fromDate` through `toDate`, earliest first. */
 export function listPaymentsReceived(
   database: AppDatabase,

@@ -13,6 +13,7 @@ import {
 import { workplaceIdColumn } from '~/database/schema/workplaces';
 import { REVIEW_REASONS } from '~/domain/detection/reviewReason';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '~/domain/limits';
+import { MAX_PROCEDURE_NAME_LENGTH, MAX_PROCEDURE_QUANTITY } from '~/domain/procedures/procedure';
 import type { RecurrenceRule } from '~/domain/shifts/recurrence';
 import { SHIFT_KINDS, SHIFT_SOURCES, SHIFT_STATUSES } from '~/domain/shifts/shift';
 
@@ -102,9 +103,9 @@ export const procedures = sqliteTable(
     index('procedures_by_shift').on(table.shiftId),
     index('procedures_by_date').on(table.date),
     checkDate(table.date),
-    checkLength(table.name, 1, 120),
+    checkLength(table.name, 1, MAX_PROCEDURE_NAME_LENGTH),
     checkLength(table.category, 0, MAX_NAME_LENGTH),
-    checkRange(table.quantity, 1, 999),
+    checkRange(table.quantity, 1, MAX_PROCEDURE_QUANTITY),
     checkLength(table.notes, 0, MAX_NOTES_LENGTH),
   ]
 );

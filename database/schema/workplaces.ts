@@ -11,6 +11,7 @@ import {
   checkRange,
 } from '~/database/schema/columns';
 import {
+  MAX_CONTRACT_HOURS,
   MAX_NAME_LENGTH,
   MAX_PAYMENT_DELAY_MONTHS,
   MAX_RADIUS_M,
@@ -82,7 +83,7 @@ export const payTerms = sqliteTable(
     checkAmount(table.nightRateCents),
     checkAmount(table.weekendRateCents),
     checkAmount(table.weekendNightRateCents),
-    checkRange(table.contractHoursMonth, 1, 31 * 24),
+    checkRange(table.contractHoursMonth, 1, MAX_CONTRACT_HOURS),
     checkRange(table.payDay, 1, 31),
     checkRange(table.paymentDelayMonths, 0, MAX_PAYMENT_DELAY_MONTHS),
     checkEnum(table.employment),

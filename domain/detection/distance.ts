@@ -1,7 +1,7 @@
 import { DISTANT_GAP_M } from '~/domain/detection/thresholds';
 import type { Workplace } from '~/domain/workplaces/workplace';
 
-const METRES_PER_DEGREE = 111_195;
+export const METERS_PER_DEGREE = 111_195;
 
 /** Uses an equirectangular projection, which is accurate at the scale of the threshold. */
 export function areDistant(left: Workplace, right: Workplace): boolean {
@@ -10,5 +10,5 @@ export function areDistant(left: Workplace, right: Workplace): boolean {
   }
   const longitudeScale = Math.cos((left.lat * Math.PI) / 180);
   const degrees = Math.hypot(left.lat - right.lat, (left.lng - right.lng) * longitudeScale);
-  return degrees * METRES_PER_DEGREE - left.radiusM - right.radiusM > DISTANT_GAP_M;
+  return degrees * METERS_PER_DEGREE - left.radiusM - right.radiusM > DISTANT_GAP_M;
 }

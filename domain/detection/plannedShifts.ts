@@ -10,7 +10,7 @@ import {
   listClosedShifts,
 } from '~/domain/detection/shiftTimes';
 import { EARLY_ARRIVAL_MS, OVERRUN_TOLERANCE_MS } from '~/domain/detection/thresholds';
-import type { ShiftData } from '~/domain/shifts/shift';
+import { type ShiftData, toPlannedShift } from '~/domain/shifts/shift';
 
 function listPlannedShifts({ nearbyShifts, workplace }: DetectionState): BoundedShift[] {
   return nearbyShifts
@@ -44,19 +44,7 @@ export function matchPlannedShift(state: DetectionState, instant: Instant) {
 /** Returns undefined for a shift that was never planned. */
 export function revertToPlanned(shift: ShiftData): ShiftData | undefined {
   if (shift.plannedStart === null) return undefined;
-  return {
-    ...shift,
-    source: 'planned',
-    status: 'planned',
-    start: shift.plannedStart,
-    end: shift.plannedEnd,
-    startTyped: false,
-    endTyped: false,
-    editedByUser: false,
-    reviewReason: null,
-    needsConfirmation: false,
-    reviewedAt: null,
-  };
+  return toPlannedShift({ ...shift, start: shift.plannedStart, end: shift.plannedEnd });
 }
 
 export function coversHalf(interval: Interval, plannedShift: Interval): boolean {

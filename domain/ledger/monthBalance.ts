@@ -10,7 +10,7 @@ export interface ShiftTotals {
   amountCents: Cents;
 }
 
-export interface PaymentTotals {
+interface PaymentTotals {
   receivedCents: Cents;
   withheldCents: Cents;
   writtenOffCents: Cents;
@@ -23,7 +23,7 @@ export interface MonthActivity extends PaymentTotals {
   forecast: ShiftTotals;
 }
 
-export type BalanceStatus = 'empty' | 'pending' | 'overdue' | 'settled' | 'overpaid';
+type BalanceStatus = 'empty' | 'pending' | 'overdue' | 'settled' | 'overpaid';
 
 export interface MonthBalance extends MonthActivity {
   workplace: WorkplaceWithTerms;

@@ -1,5 +1,5 @@
 import type { LocalDate } from '~/domain/dates';
-import { normalizeProcedureName } from '~/domain/procedures/procedure';
+import { createNameMatcher, normalizeProcedureName } from '~/domain/procedures/procedure';
 
 /** Both dates are inclusive, and null leaves that end open. */
 export interface DateRange {
@@ -31,13 +31,8 @@ export function filterProcedures<Row extends ProcedureCount>(
   rows: readonly Row[],
   { category, search }: Pick<PortfolioFilter, 'category' | 'search'>
 ): Row[] {
-  const words = normalizeProcedureName(search).split(' ');
-  const matchingNames = new Set(
-    [...new Set(rows.map((row) => row.name))].filter((name) => {
-      const normalizedName = normalizeProcedureName(name);
-      return words.every((word) => normalizedName.includes(word));
-    })
-  );
+  const names = [...new Set(rows.map((row) => row.name))];
+  const matchingNames = new Set(names.filter(createNameMatcher(search)));
   return rows.filter(
     (row) => matchingNames.has(row.name) && (category === null || row.category === category)
   );

@@ -1,3 +1,5 @@
+import { removeAccents } from '~/domain/text';
+
 export const MAX_PROCEDURE_NAME_LENGTH = 120;
 export const MAX_PROCEDURE_QUANTITY = 999;
 
@@ -32,12 +34,16 @@ export function isProcedureCategory(category: string): category is ProcedureCate
 
 /** Returns the comparison key of `name`: lower case, without accents or repeated whitespace. */
 export function normalizeProcedureName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .trim();
+  return removeAccents(name).toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a test for names that contain every word of `query`, ignoring case and accents. */
+export function createNameMatcher(query: string): (name: string) => boolean {
+  const words = normalizeProcedureName(query).split(' ');
+  return (name) => {
+    const normalizedName = normalizeProcedureName(name);
+    return words.every((word) => normalizedName.includes(word));
+  };
 }
 
 /** Returns the entry whose quantity `input` adds to: the same procedure with the same notes. */

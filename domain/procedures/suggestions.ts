@@ -1,4 +1,4 @@
-import { normalizeProcedureName } from '~/domain/procedures/procedure';
+import { createNameMatcher, normalizeProcedureName } from '~/domain/procedures/procedure';
 
 export interface ProcedureSuggestion {
   name: string;
@@ -15,11 +15,7 @@ export function removeDuplicateNames(entries: readonly ProcedureSuggestion[]) {
   return [...entryByName.values()];
 }
 
-/** Returns the entries whose name contains every word of `query`, ignoring case and accents. */
 export function searchProcedures(entries: readonly ProcedureSuggestion[], query: string) {
-  const words = normalizeProcedureName(query).split(' ');
-  return entries.filter((entry) => {
-    const name = normalizeProcedureName(entry.name);
-    return words.every((word) => name.includes(word));
-  });
+  const matchesQuery = createNameMatcher(query);
+  return entries.filter((entry) => matchesQuery(entry.name));
 }

@@ -1,4 +1,10 @@
-import { getMonthOfDate, getWeekday, type Instant, MINUTE_MS } from '~/domain/dates';
+import {
+  countMinutesBetween,
+  getMonthOfDate,
+  getWeekday,
+  type Instant,
+  MINUTE_MS,
+} from '~/domain/dates';
 import { findHoliday } from '~/domain/holidays';
 import { type Cents, scaleCents, ZERO_CENTS } from '~/domain/money';
 import type { DerivedShiftFields, ShiftData } from '~/domain/shifts/shift';
@@ -9,9 +15,9 @@ import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 const FRIDAY = 5;
 const WEEKEND_DAYS = [6, 0];
 
-export type RateKind = 'base' | 'night' | 'weekend' | 'weekendNight';
+type RateKind = 'base' | 'night' | 'weekend' | 'weekendNight';
 
-export type PriceReason =
+type PriceReason =
   | { kind: 'override' }
   | { kind: 'perShift' | 'hourly'; rateKind: RateKind; rateCents: Cents }
   | { kind: 'salaryExtra'; salaryCents: Cents; contractHoursMonth: number }
@@ -61,8 +67,7 @@ function selectRate(shift: PriceableShift, terms: PayTerms, timeZone: string) {
 function countMinutes(start: Instant, end: Instant | null, terms: PayTerms): number {
   if (end === null) return 0;
   if (terms.fixedWindowH !== null) return terms.fixedWindowH * 60;
-  // The difference of the displayed times: 07:00:50 to 19:00:10 is 720 minutes.
-  return Math.floor(end / MINUTE_MS) - Math.floor(start / MINUTE_MS);
+  return countMinutesBetween(start, end);
 }
 
 function calculateAmount(

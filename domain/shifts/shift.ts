@@ -74,6 +74,22 @@ export function createShiftData(fields: RequiredShiftFields & Partial<ShiftData>
   };
 }
 
+export function toPlannedShift(shift: ShiftData): ShiftData {
+  return {
+    ...shift,
+    source: 'planned',
+    status: 'planned',
+    plannedStart: shift.start,
+    plannedEnd: shift.end,
+    startTyped: false,
+    endTyped: false,
+    editedByUser: false,
+    reviewReason: null,
+    needsConfirmation: false,
+    reviewedAt: null,
+  };
+}
+
 /** `counted` joins the totals, `unconfirmed` is listed apart, and `forecast` is yet to be worked. */
 export function getStatusGroup(
   shift: Pick<ShiftData, 'status' | 'needsConfirmation'>

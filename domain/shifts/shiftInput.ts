@@ -8,7 +8,7 @@ import {
 } from '~/domain/dates';
 import { EARLY_ARRIVAL_MS } from '~/domain/detection/thresholds';
 import { MAX_SHIFT_HOURS } from '~/domain/limits';
-import { createShiftData, type ShiftData } from '~/domain/shifts/shift';
+import { createShiftData, type ShiftData, toPlannedShift } from '~/domain/shifts/shift';
 import { type LocalDateTime, toInstant, toLocalDateTime } from '~/domain/timeZones';
 
 /** What the user enters. Times are local to the workplace; a null `end` leaves the shift open. */
@@ -57,22 +57,6 @@ function resolveTimes(shift: Pick<ShiftData, 'start' | 'end'>, input: ShiftInput
   return {
     start: resolveInstant(input.start, shift.start, zone),
     end: input.end && resolveInstant(input.end, shift.end, zone),
-  };
-}
-
-export function toPlannedShift(shift: ShiftData): ShiftData {
-  return {
-    ...shift,
-    source: 'planned',
-    status: 'planned',
-    plannedStart: shift.start,
-    plannedEnd: shift.end,
-    startTyped: false,
-    endTyped: false,
-    editedByUser: false,
-    reviewReason: null,
-    needsConfirmation: false,
-    reviewedAt: null,
   };
 }
 

@@ -1,7 +1,5 @@
-import { MAX_ACTIVE_WORKPLACE_COUNT } from '~/domain/limits';
+import { FREE_ACTIVE_WORKPLACE_COUNT, MAX_ACTIVE_WORKPLACE_COUNT } from '~/domain/limits';
 import type { Workplace } from '~/domain/workplaces/workplace';
-
-const FREE_ACTIVE_WORKPLACE_COUNT = 1;
 
 export type ActiveLimit = 'plan' | 'device';
 

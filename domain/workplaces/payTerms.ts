@@ -2,7 +2,7 @@ import { addMonthsToMonth, getDateInMonth, type LocalDate, type Month } from '~/
 import type { Cents } from '~/domain/money';
 
 export const PAY_TYPES = ['perShift', 'hourly', 'monthly'] as const;
-export type PayType = (typeof PAY_TYPES)[number];
+type PayType = (typeof PAY_TYPES)[number];
 
 export const EMPLOYMENT_TYPES = ['selfEmployed', 'employee', 'public'] as const;
 export type Employment = (typeof EMPLOYMENT_TYPES)[number];

@@ -1,12 +1,11 @@
+import { removeAccents } from '~/domain/text';
 import { WORKPLACE_COLORS, type WorkplaceColor } from '~/domain/workplaces/workplace';
 
 const CONNECTIVES = new Set(['DA', 'DAS', 'DE', 'DO', 'DOS', 'E', 'OF', 'THE']);
 const ACRONYM_PATTERN = /^[A-Z]{2,3}$/;
 
 function abbreviateName(name: string): string {
-  const words = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  const words = removeAccents(name)
     .split(/[^A-Za-z0-9]+/)
     .filter((word) => word !== '' && !CONNECTIVES.has(word.toUpperCase()));
   const [firstWord = ''] = words;

@@ -2,7 +2,7 @@ import { getDeletionStage } from '~/services/account/deletionState';
 import { expireSession, signOut } from '~/services/account/session';
 import { storeAccount } from '~/services/account/storeAccount';
 import { wipeAccount } from '~/services/account/wipeAccount';
-import type { AccountStore } from '~/services/accountStore';
+import { type AccountStore, isAccountActive } from '~/services/accountStore';
 import {
   type ApiClient,
   ApiError,
@@ -14,11 +14,6 @@ import {
 } from '~/services/apiClient';
 
 type SendRequest<Data> = (client: ApiClient) => Promise<ApiResult<Data>>;
-
-/** False after a sign-out, which can happen while a request is in flight. */
-export function isAccountActive({ accountId, adapters }: AccountStore): boolean {
-  return adapters.deviceStore.get('activeAccountId') === accountId;
-}
 
 async function readSessionToken(store: AccountStore): Promise<string> {
   const token = await store.adapters.tokenStore.get().catch(() => {

@@ -1,5 +1,6 @@
 import { updateWorkplaceRow } from '~/database/queries/workplaceChanges';
 import { listWorkplaces } from '~/database/queries/workplaces';
+import { FREE_ACTIVE_WORKPLACE_COUNT } from '~/domain/limits';
 import type { Workplace } from '~/domain/workplaces/workplace';
 import { readHasProAccess } from '~/services/account/plan';
 import type { DatabaseContext } from '~/services/databaseContext';
@@ -10,7 +11,7 @@ export function listWorkplacesOverLimit({ database, now }: DatabaseContext): Wor
   if (readHasProAccess(database, now)) return [];
   return listWorkplaces(database)
     .filter((workplace) => !workplace.archived)
-    .slice(1);
+    .slice(FREE_ACTIVE_WORKPLACE_COUNT);
 }
 
 /** Archives and returns the workplaces over the limit. Their pay terms stay open. */

@@ -1,7 +1,7 @@
 import { findPurchase, savePurchase } from '~/database/queries/account';
 import type { ProductId, Purchase } from '~/domain/account/entitlement';
-import { isAccountActive, requestAccountChange } from '~/services/account/accountRequest';
-import type { AccountStore } from '~/services/accountStore';
+import { requestAccountChange } from '~/services/account/accountRequest';
+import { type AccountStore, isAccountActive } from '~/services/accountStore';
 import { hasErrorCode } from '~/services/apiClient';
 import { commitChange } from '~/services/commitChange';
 import type { PurchaseResult, StoreEntitlement } from '~/types/billing';

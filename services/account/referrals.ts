@@ -34,7 +34,7 @@ export function claimReferral(store: AccountStore, code: string): Promise<void> 
   );
 }
 
-export function isReferralRejection(error: unknown): error is ApiError {
+function isReferralRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && error.code.startsWith('referral_');
 }
 

@@ -1,5 +1,5 @@
 import type { Workplace } from '~/domain/workplaces/workplace';
-import { isAccountActive, refreshAccount } from '~/services/account/accountRequest';
+import { refreshAccount } from '~/services/account/accountRequest';
 import {
   applyWorkplaceLimit,
   listWorkplacesOverLimit,
@@ -8,7 +8,7 @@ import { deleteAccount } from '~/services/account/deleteAccount';
 import { getDeletionStage, setDeletionStage } from '~/services/account/deletionState';
 import { recordPendingPurchase, refreshPurchase } from '~/services/account/purchases';
 import { claimPendingReferral, type ReferralOutcome } from '~/services/account/referrals';
-import type { AccountStore } from '~/services/accountStore';
+import { type AccountStore, isAccountActive } from '~/services/accountStore';
 import { reportUnexpectedError } from '~/services/apiClient';
 import { commitChange } from '~/services/commitChange';
 import { createDatabaseContext } from '~/services/databaseContext';

@@ -1,4 +1,5 @@
 import { countRows, TABLE_KEYS, type UserRecords } from '~/database/queries/userRecords';
+import { FREE_ACTIVE_WORKPLACE_COUNT } from '~/domain/limits';
 import type { ShiftData } from '~/domain/shifts/shift';
 import { toLocalDate } from '~/domain/timeZones';
 import { readHasProAccess } from '~/services/account/plan';
@@ -30,7 +31,9 @@ export function summarizeBackup({ database, now }: DatabaseContext, records: Use
     tables: tables.filter(({ fileCount, currentCount }) => fileCount + currentCount > 0),
     replacesRecords: tables.some(({ currentCount }) => currentCount > 0),
     shiftDateRange: findShiftDateRange(records),
-    overLimitWorkplaceCount: readHasProAccess(database, now) ? 0 : Math.max(activeCount - 1, 0),
+    overLimitWorkplaceCount: readHasProAccess(database, now)
+      ? 0
+      : Math.max(activeCount - FREE_ACTIVE_WORKPLACE_COUNT, 0),
   };
 }
 

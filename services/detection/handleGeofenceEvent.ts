@@ -3,7 +3,7 @@ import { findWorkplace } from '~/database/queries/workplaces';
 import { isMonitored } from '~/domain/detection/detectionStatus';
 import { applyDetectionEvent } from '~/domain/detection/transition';
 import { resolveLanguage } from '~/locales/i18n';
-import { openActiveAccountStore } from '~/services/accountStore';
+import { isAccountActive, openActiveAccountStore } from '~/services/accountStore';
 import { commitChange } from '~/services/commitChange';
 import { createDatabaseContext } from '~/services/databaseContext';
 import { describeOutcome } from '~/services/detection/outcomeNotification';
@@ -23,7 +23,7 @@ export async function handleGeofenceEvent(
   // Events carry no timestamp, and opening the database on a cold start takes time.
   const now = adapters.clock.now();
   const store = await openActiveAccountStore(adapters);
-  if (!store || store.accountId !== adapters.deviceStore.get('activeAccountId')) return;
+  if (!store || !isAccountActive(store)) return;
 
   const workplace = findWorkplace(store.database, workplaceId);
   if (!workplace || !isMonitored(workplace)) return;

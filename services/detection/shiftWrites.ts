@@ -11,10 +11,10 @@ import { upsertRows } from '~/database/upsertRows';
 import type { DetectionChange } from '~/domain/detection/detectionState';
 import { StaleUndoError, type Undo } from '~/services/databaseContext';
 
-type ShiftWrites = Pick<DetectionChange, 'savedShifts' | 'removal'>;
+type ShiftChange = Pick<DetectionChange, 'savedShifts' | 'removal'>;
 
 /** A shift's procedures and linked payment follow it to its successor, date and workplace. */
-export function writeShifts(database: AppDatabase, { savedShifts, removal }: ShiftWrites): void {
+export function writeShifts(database: AppDatabase, { savedShifts, removal }: ShiftChange): void {
   if (removal) {
     if (removal.successorId) moveAttachments(database, removal.shiftId, removal.successorId);
     deleteShifts(database, [removal.shiftId]);
@@ -35,7 +35,7 @@ function serializeTimes(database: AppDatabase, shiftIds: string[]): string {
 }
 
 /** The undo throws `StaleUndoError` once a geofence event has opened or closed a saved shift. */
-export function writeShiftsWithUndo(database: AppDatabase, writes: ShiftWrites): Undo {
+export function writeShiftsWithUndo(database: AppDatabase, writes: ShiftChange): Undo {
   const savedIds = writes.savedShifts.map((shift) => shift.id);
   const removedIds = writes.removal ? [writes.removal.shiftId] : [];
   const snapshot = captureShifts(database, [...savedIds, ...removedIds]);

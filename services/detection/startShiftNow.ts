@@ -1,10 +1,10 @@
 import { savePresence } from '~/database/queries/presence';
 import { getShift } from '~/database/queries/shifts';
-import { getWorkplace } from '~/database/queries/workplaces';
 import { applyDetectionEvent } from '~/domain/detection/transition';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { readDetectionState } from '~/services/detection/readDetectionState';
 import { writeShifts } from '~/services/detection/shiftWrites';
+import { getEditableWorkplace } from '~/services/workplaces/guards';
 
 export interface StartNowInput {
   workplaceId: string;
@@ -17,8 +17,7 @@ export function startShiftNow(
   { workplaceId, plannedShiftId }: StartNowInput
 ): 'started' | 'alreadyOpen' | 'insideClosedShift' {
   const { database, now } = context;
-  const workplace = getWorkplace(database, workplaceId);
-  if (workplace.archived) throw new Error(`workplace ${workplaceId} is archived`);
+  const workplace = getEditableWorkplace(database, workplaceId);
   const state = readDetectionState(context, workplace);
   if (state.openShift) return 'alreadyOpen';
 

@@ -2,7 +2,7 @@ import { listWorkplaces } from '~/database/queries/workplaces';
 import type { AppDatabase } from '~/database/types';
 import { isMonitored } from '~/domain/detection/detectionStatus';
 import { MAX_ACTIVE_WORKPLACE_COUNT } from '~/domain/limits';
-import type { AccountStore } from '~/services/accountStore';
+import { type AccountStore, isAccountActive } from '~/services/accountStore';
 import type { GeofenceRegion } from '~/types/geofencing';
 import type { PlatformAdapters } from '~/types/platform';
 
@@ -17,12 +17,12 @@ function listRegions(database: AppDatabase): GeofenceRegion[] {
  * Registers the monitored workplaces if they differ from the last registered set. That set is
  * stored on the device, so that an event on a cold start does not register them again.
  */
-export async function syncGeofences({ accountId, adapters, database }: AccountStore) {
-  const { deviceStore, geofencing } = adapters;
+export async function syncGeofences(store: AccountStore) {
+  const { deviceStore, geofencing } = store.adapters;
   const { permission } = await geofencing.getAccess();
-  if (deviceStore.get('activeAccountId') !== accountId) return;
+  if (!isAccountActive(store)) return;
 
-  const regions = listRegions(database);
+  const regions = listRegions(store.database);
   const serializedRegions = JSON.stringify(regions);
   // Both platforms refuse to register a region without the background permission.
   const canRegister = permission === 'always' || regions.length === 0;

@@ -1,7 +1,6 @@
-import { listPaymentsReceived } from '~/database/queries/payments';
+import { listPaymentsForMonths, listPaymentsReceived } from '~/database/queries/payments';
 import { listInvoices, listTaxSlips } from '~/database/queries/selfEmployed';
 import { listShifts } from '~/database/queries/shifts';
-import { listPaymentsForMonths } from '~/database/queries/statement';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import type { Invoice, Payment, TaxSlip } from '~/database/schema';
 import type { LocalDate, Month } from '~/domain/dates';

@@ -6,9 +6,9 @@ import { upsertRows } from '~/database/upsertRows';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
 
 /** The tables whose rows the user edits one by one and that no other row refers to. */
-export type RecordTable = typeof invoices | typeof payItems | typeof taxSlips;
+type EditableTable = typeof invoices | typeof payItems | typeof taxSlips;
 
-export type FindableTable = RecordTable | typeof payments;
+export type FindableTable = EditableTable | typeof payments;
 
 export function findRecord<Table extends FindableTable>(
   database: AppDatabase,
@@ -20,7 +20,7 @@ export function findRecord<Table extends FindableTable>(
 }
 
 /** Updates the row with `id`, or inserts a row when `id` is undefined. */
-export function saveRecord<Table extends RecordTable>(
+export function saveRecord<Table extends EditableTable>(
   { database, createId }: DatabaseContext,
   table: Table,
   values: Omit<Table['$inferSelect'], 'id'>,
@@ -29,7 +29,11 @@ export function saveRecord<Table extends RecordTable>(
   upsertRows(database, table, [{ ...values, id } as Table['$inferInsert']]);
 }
 
-export function deleteRecord({ database }: DatabaseContext, table: RecordTable, id: string): Undo {
+export function deleteRecord(
+  { database }: DatabaseContext,
+  table: EditableTable,
+  id: string
+): Undo {
   const deletedRows = database.delete(table).where(eq(table.id, id)).returning().all();
   return (context) => upsertRows(context.database, table, deletedRows);
 }

@@ -11,8 +11,8 @@ import {
   type Recurrence,
   type RecurrenceInput,
 } from '~/domain/shifts/recurrence';
-import type { Shift, ShiftData } from '~/domain/shifts/shift';
-import { getTimesOnDate, toPlannedShift } from '~/domain/shifts/shiftInput';
+import { type Shift, type ShiftData, toPlannedShift } from '~/domain/shifts/shift';
+import { getTimesOnDate } from '~/domain/shifts/shiftInput';
 import { followsSeries } from '~/domain/shifts/shiftState';
 import { toLocalDate } from '~/domain/timeZones';
 import type { DatabaseContext } from '~/services/databaseContext';

@@ -8,7 +8,7 @@ import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import type { DatabaseContext } from '~/services/databaseContext';
 import { listBalances } from '~/services/ledger';
 
-export interface CalendarEntry {
+interface CalendarEntry {
   shift: Shift;
   workplace: WorkplaceWithTerms;
   period: ShiftPeriod;

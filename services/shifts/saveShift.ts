@@ -5,10 +5,10 @@ import type { ProcedureInput } from '~/domain/procedures/procedure';
 import { lacksContractHours } from '~/domain/shifts/contractHours';
 import type { DatabaseContext, Undo } from '~/services/databaseContext';
 import { applyShiftWrites } from '~/services/shifts/applyShiftWrites';
-import { getActiveWorkplace } from '~/services/shifts/getEditableShift';
 import { planShift, resolveRequest } from '~/services/shifts/planShift';
 import { addProcedure } from '~/services/shifts/procedures';
 import type { ShiftRequest } from '~/services/shifts/shiftPlan';
+import { getEditableWorkplace } from '~/services/workplaces/guards';
 
 /**
  * Creates or edits a shift or a series. Throws for a request whose preview has an error. Undo keeps
@@ -22,8 +22,8 @@ export function saveShift(
   const { database } = context;
   const edit = resolveRequest(context, request);
   const { storedShift, input, workplace } = edit;
-  getActiveWorkplace(database, workplace.id);
-  if (storedShift) getActiveWorkplace(database, storedShift.workplaceId);
+  getEditableWorkplace(database, workplace.id);
+  if (storedShift) getEditableWorkplace(database, storedShift.workplaceId);
   if (input.kind === 'extra' && lacksContractHours(workplace.terms, input.start.date)) {
     throw new Error('request.contractHoursMonth is required for an extra shift under monthly pay');
   }

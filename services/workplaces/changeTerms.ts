@@ -12,7 +12,7 @@ function changeTerms(
   workplaceId: string,
   transformRows: (rows: PayTerms[]) => PayTerms[]
 ): Undo {
-  const previousRows = getEditableWorkplace(context, workplaceId).terms;
+  const previousRows = getEditableWorkplace(context.database, workplaceId).terms;
   replaceTerms(context.database, workplaceId, transformRows(previousRows));
   return ({ database }) => replaceTerms(database, workplaceId, previousRows);
 }

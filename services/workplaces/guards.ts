@@ -1,4 +1,5 @@
 import { getWorkplace, listWorkplaces } from '~/database/queries/workplaces';
+import type { AppDatabase } from '~/database/types';
 import { findReachedLimit } from '~/domain/workplaces/activeLimit';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { readHasProAccess } from '~/services/account/plan';
@@ -9,10 +10,8 @@ export function assertCanActivateWorkplace({ database, now }: DatabaseContext): 
   if (limit) throw new Error(`the ${limit} limit of active workplaces is reached`);
 }
 
-export function getEditableWorkplace(
-  { database }: DatabaseContext,
-  id: string
-): WorkplaceWithTerms {
+/** Throws when the workplace does not exist or is archived. */
+export function getEditableWorkplace(database: AppDatabase, id: string): WorkplaceWithTerms {
   const workplace = getWorkplace(database, id);
   if (workplace.archived) throw new Error(`workplace ${id} is archived and read-only`);
   return workplace;

@@ -45,7 +45,7 @@ export function updateWorkplace(
   id: string,
   details: WorkplaceDetails
 ): boolean {
-  const previous = getEditableWorkplace(context, id);
+  const previous = getEditableWorkplace(context.database, id);
   updateWorkplaceRow(context.database, id, details);
   if (details.timeZone !== previous.timeZone) {
     writeShifts(context.database, { savedShifts: listWorkplaceShifts(context.database, id) });

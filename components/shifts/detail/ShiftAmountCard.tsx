@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Amount, Badge, Card, Text } from '~/components/ui';
-import { MINUTE_MS } from '~/domain/dates';
+import { countMinutesBetween } from '~/domain/dates';
 import { useShiftSummary } from '~/hooks/shifts/useShiftSummary';
 import { useFormatter } from '~/hooks/useFormatter';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
@@ -13,8 +13,7 @@ export function ShiftAmountCard({ detail: { shift, workplace } }: { detail: Shif
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { price, status, isSalaried } = useShiftSummary(shift, workplace);
-  const actualMinutes =
-    Math.floor((shift.end ?? shift.start) / MINUTE_MS) - Math.floor(shift.start / MINUTE_MS);
+  const actualMinutes = countMinutesBetween(shift.start, shift.end ?? shift.start);
 
   return (
     <Card tone="primary" className="gap-1">

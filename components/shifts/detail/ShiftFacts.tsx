@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ShiftTimeRange } from '~/components/shifts/ShiftTimeRange';
 import { ListGroup, ListRow, Text, WorkplaceTile } from '~/components/ui';
+import { getYear } from '~/domain/dates';
 import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
@@ -10,7 +11,7 @@ import { formatRecurrenceRule } from '~/utils/formatRecurrenceRule';
 
 export function ShiftHeading({ detail: { shift, workplace } }: { detail: ShiftDetail }) {
   const { formatLongDate, formatLongDateWithWeekday } = useFormatter();
-  const isCurrentYear = useToday().slice(0, 4) === shift.startDate.slice(0, 4);
+  const isCurrentYear = getYear(useToday()) === getYear(shift.startDate);
   return (
     <View accessible className="flex-row items-center gap-3 pb-1">
       <WorkplaceTile workplace={workplace} size={56} />

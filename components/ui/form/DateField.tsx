@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { BoundFieldProps } from '~/components/ui/form/Field';
 import { FieldButton } from '~/components/ui/form/FieldButton';
 import { usePlatform } from '~/contexts/PlatformContext';
-import { formatLocalDate, type LocalDate } from '~/domain/dates';
+import { formatLocalDate, getYear, type LocalDate } from '~/domain/dates';
 import { useFormatter } from '~/hooks/useFormatter';
 
 interface DateFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
@@ -30,7 +30,7 @@ export function DateField<Values extends FieldValues>({
 
   function formatDate(date: LocalDate) {
     if (isCompact) return formatter.formatNumericDate(date);
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    const isCurrentYear = getYear(date) === getYear(today);
     return isCurrentYear
       ? formatter.formatLongDateWithWeekday(date)
       : formatter.formatLongDate(date);
