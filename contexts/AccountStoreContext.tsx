@@ -1,15 +1,12 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
 
 import { DataRevisionProvider } from '~/contexts/DataRevisionContext';
+import { useRequiredContext } from '~/hooks/useRequiredContext';
 import type { AccountStore } from '~/services/accountStore';
+import { createQueryClient } from '~/utils/createQueryClient';
 
 const AccountStoreContext = createContext<AccountStore | null>(null);
-
-export function createQueryClient() {
-  const options = { networkMode: 'always', retry: false } as const;
-  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
-}
 
 /** Scopes the query cache to one account. Mount it with the account's id as `key`. */
 export function AccountStoreProvider({
@@ -30,7 +27,5 @@ export function AccountStoreProvider({
 }
 
 export function useAccountStore(): AccountStore {
-  const store = use(AccountStoreContext);
-  if (!store) throw new Error('useAccountStore requires an AccountStoreProvider');
-  return store;
+  return useRequiredContext(AccountStoreContext, 'AccountStoreProvider');
 }

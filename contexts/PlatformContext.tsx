@@ -1,13 +1,10 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
+import { useRequiredContext } from '~/hooks/useRequiredContext';
 import type { AppPlatform } from '~/types/platformComponents';
 
 export const PlatformContext = createContext<AppPlatform | null>(null);
 
 export function usePlatform(): AppPlatform {
-  const platform = use(PlatformContext);
-  if (!platform) {
-    throw new Error('usePlatform requires a PlatformContext provider');
-  }
-  return platform;
+  return useRequiredContext(PlatformContext, 'PlatformContext');
 }

@@ -32,7 +32,3 @@ export function useDatabaseQuery<Data>(
   });
   return data;
 }
-
-export function useToday() {
-  return useDatabaseQuery(['today'], (context) => context.today);
-}

@@ -12,13 +12,10 @@ export function useOnboarding() {
   const [step, setStep] = useState<'location' | 'notifications' | 'workplace'>('location');
   const skipLocation = () => setStep('notifications');
   const skipNotifications = () => setStep('workplace');
-  const requestOptions = {
-    networkMode: 'always',
-    onError: (error: Error) => crashReporter.reportError(error),
-  } as const;
+  const onError = (error: Error) => crashReporter.reportError(error);
 
   const locationRequest = useMutation({
-    ...requestOptions,
+    onError,
     async mutationFn(): Promise<LocationOutcome> {
       const { permission, isPrecise, isServiceEnabled } = await geofencing.requestAccess();
       if (permission === 'denied' || permission === 'undetermined') return 'declined';
@@ -27,7 +24,7 @@ export function useOnboarding() {
     onSettled: skipLocation,
   });
   const notificationRequest = useMutation({
-    ...requestOptions,
+    onError,
     mutationFn: () => notifier.requestPermission(),
     onSettled: skipNotifications,
   });

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
 
-import { createQueryClient } from '~/contexts/AccountStoreContext';
+import { createQueryClient } from '~/utils/createQueryClient';
 
 export default function SignInLayout() {
   const [queryClient] = useState(createQueryClient);

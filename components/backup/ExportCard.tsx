@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { BackupCard } from '~/components/backup/BackupCard';
 import { Button } from '~/components/ui';
 import { useExportBackup } from '~/hooks/backup/useExportBackup';
-import { useFormatInstant } from '~/hooks/backup/useFormatInstant';
+import { useInstantFormatter } from '~/hooks/useInstantFormatter';
 
 export function ExportCard({ isPrimary }: { isPrimary: boolean }) {
   const { t } = useTranslation();
-  const formatInstant = useFormatInstant();
+  const { formatDateTime } = useInstantFormatter();
   const { lastExportAt, isExporting, exportBackup } = useExportBackup();
   return (
     <BackupCard
@@ -16,7 +16,7 @@ export function ExportCard({ isPrimary }: { isPrimary: boolean }) {
       subtitle={
         lastExportAt === null
           ? t('backup.export.never')
-          : t('backup.export.last', { date: formatInstant(lastExportAt) })
+          : t('backup.export.last', { date: formatDateTime(lastExportAt) })
       }
       message={t('backup.export.message')}>
       <Button

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, ListGroup, ListRow, Note, Sheet } from '~/components/ui';
 import type { BackupPreview } from '~/hooks/backup/useBackupFile';
-import { useFormatInstant } from '~/hooks/backup/useFormatInstant';
 import { useRestoreBackup } from '~/hooks/backup/useRestore';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useInstantFormatter } from '~/hooks/useInstantFormatter';
 
 interface RestorePreviewSheetProps {
   preview: BackupPreview;
@@ -15,14 +15,14 @@ interface RestorePreviewSheetProps {
 export function RestorePreviewSheet({ preview, onRestored, onClose }: RestorePreviewSheetProps) {
   const { t } = useTranslation();
   const { formatNumber, formatShortDateWithYear } = useFormatter();
-  const formatInstant = useFormatInstant();
+  const { formatDateTime } = useInstantFormatter();
   const { restore, isRestoring } = useRestoreBackup(preview.records, onRestored);
   const { tables, replacesRecords, shiftDateRange, overLimitWorkplaceCount } = preview.summary;
 
   return (
     <Sheet
       title={t('backup.preview.title')}
-      subtitle={t('backup.preview.exportedAt', { date: formatInstant(preview.exportedAt) })}
+      subtitle={t('backup.preview.exportedAt', { date: formatDateTime(preview.exportedAt) })}
       onClose={onClose}
       footer={
         <Button

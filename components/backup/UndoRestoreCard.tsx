@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { BackupCard } from '~/components/backup/BackupCard';
 import { Button } from '~/components/ui';
 import { useDialog } from '~/contexts/DialogContext';
-import { useFormatInstant } from '~/hooks/backup/useFormatInstant';
 import { useUndoRestore } from '~/hooks/backup/useRestore';
+import { useInstantFormatter } from '~/hooks/useInstantFormatter';
 
 /** Shown while the copy from before the latest restore exists. */
 export function UndoRestoreCard() {
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const formatInstant = useFormatInstant();
+  const { formatDateTime } = useInstantFormatter();
   const { restoredAt, isUndoing, undo, discardUndoCopy } = useUndoRestore();
   if (restoredAt === null) return null;
 
@@ -30,7 +30,7 @@ export function UndoRestoreCard() {
       icon="check-circle-outline"
       tone="success"
       title={t('backup.undo.title')}
-      subtitle={formatInstant(restoredAt)}
+      subtitle={formatDateTime(restoredAt)}
       message={t('backup.undo.message')}>
       <View className="-mb-2">
         <Button

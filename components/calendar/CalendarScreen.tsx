@@ -15,7 +15,7 @@ import { NoWorkplaceState } from '~/components/shifts/NoWorkplaceState';
 import { Banner, EstimateDisclaimer, Screen } from '~/components/ui';
 import { addMonthsToMonth, getMonthOfDate, type LocalDate } from '~/domain/dates';
 import { useCalendarMonth } from '~/hooks/shifts/useCalendarMonth';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 export function CalendarScreen() {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '~/components/ui';
 import { type Instant, MINUTE_MS } from '~/domain/dates';
-import { useElapsedMs } from '~/hooks/detection/useElapsedMs';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useNow } from '~/hooks/useNow';
 
 /** `07:46:12`. The hours go past 24. */
 function formatElapsedTime(elapsedMs: number): string {
@@ -17,7 +17,7 @@ function formatElapsedTime(elapsedMs: number): string {
 export function ElapsedTimer({ start }: { start: Instant }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const elapsedMs = useElapsedMs(start);
+  const elapsedMs = Math.max(0, useNow() - start);
   const duration = formatDuration(Math.floor(elapsedMs / MINUTE_MS));
 
   return (

@@ -8,9 +8,9 @@ import type { Shift } from '~/domain/shifts/shift';
 import { toLocalDateTime } from '~/domain/timeZones';
 import type { Workplace } from '~/domain/workplaces/workplace';
 import { useOpenShiftActions } from '~/hooks/detection/useOpenShiftActions';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useGoBack } from '~/hooks/useGoBack';
+import { useToday } from '~/hooks/useToday';
 
 function StartCaption({ shift, workplace }: OpenShiftCardProps) {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { Card, Icon, Text, WorkplaceTile } from '~/components/ui';
 import { countDaysBetween } from '~/domain/dates';
 import type { Shift } from '~/domain/shifts/shift';
 import type { Workplace } from '~/domain/workplaces/workplace';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 
 const RELATIVE_DAY_KEYS = ['home.nextShift.today', 'home.nextShift.tomorrow'] as const;
 

@@ -4,8 +4,8 @@ import { Badge } from '~/components/ui';
 import { countDaysBetween } from '~/domain/dates';
 import type { MonthBalance } from '~/domain/ledger/monthBalance';
 import { toCents } from '~/domain/money';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 
 export function BalanceStatusBadge({ balance }: { balance: MonthBalance }) {
   const { t } = useTranslation();

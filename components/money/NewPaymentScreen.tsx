@@ -6,7 +6,7 @@ import { NoWorkplaceState } from '~/components/shifts/NoWorkplaceState';
 import { Screen } from '~/components/ui';
 import type { Month } from '~/domain/dates';
 import { useMonthBalances } from '~/hooks/money/useBalances';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 interface NewPaymentScreenProps {

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Icon, Text } from '~/components/ui';
-import { useFormatInstant } from '~/hooks/account/useFormatInstant';
 import { useEntitlement } from '~/hooks/account/usePlan';
+import { useInstantFormatter } from '~/hooks/useInstantFormatter';
 
 export function PlanCard({ onPress }: { onPress?(): void }) {
   const { t } = useTranslation();
-  const formatInstant = useFormatInstant();
+  const { formatDate } = useInstantFormatter();
   const { plan, expiresAt, isPurchased } = useEntitlement();
 
   function getStatusText() {
     if (plan === 'free') return t('plans.status.free');
     if (expiresAt === null) return t('plans.status.lifetime');
-    const date = formatInstant(expiresAt);
+    const date = formatDate(expiresAt);
     return t(isPurchased ? 'plans.status.until' : 'plans.status.referralUntil', { date });
   }
 

@@ -7,7 +7,7 @@ import { z } from 'zod/v3';
 import { Button, Chip, DateField, Sheet } from '~/components/ui';
 import { getDateInMonth, getMonthOfDate, getYear, type LocalDate } from '~/domain/dates';
 import type { DateRange } from '~/domain/procedures/portfolio';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { asErrorKey } from '~/utils/formSchemas';
 
 const rangeSchema = z

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { findPeriodPreset, PeriodSheet } from '~/components/portfolio/PeriodSheet';
 import { Chip, Input, OptionList, Sheet } from '~/components/ui';
 import type { PortfolioFilter } from '~/domain/procedures/portfolio';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 import { formatProcedureCategory } from '~/utils/formatProcedureCategory';
 
 interface PortfolioFiltersProps {

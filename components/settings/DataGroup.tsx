@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '~/components/ui';
-import { useFormatInstant } from '~/hooks/account/useFormatInstant';
 import { useProfile } from '~/hooks/account/useProfile';
+import { useInstantFormatter } from '~/hooks/useInstantFormatter';
 
 export function DataGroup() {
   const { t } = useTranslation();
   const router = useRouter();
-  const formatInstant = useFormatInstant();
+  const { formatDate } = useInstantFormatter();
   const { lastExportAt } = useProfile();
 
   return (
@@ -19,7 +19,7 @@ export function DataGroup() {
         subtitle={
           lastExportAt === null
             ? t('settings.neverExported')
-            : t('settings.lastExport', { date: formatInstant(lastExportAt) })
+            : t('settings.lastExport', { date: formatDate(lastExportAt) })
         }
         onPress={() => router.navigate('/backup')}
       />

@@ -7,8 +7,9 @@ import { CodeInput } from '~/components/signIn/CodeInput';
 import { Button, Field, Note, Screen, Text } from '~/components/ui';
 import { useToast } from '~/contexts/ToastContext';
 import { SIGN_IN_CODE_LENGTH } from '~/domain/account/codes';
-import { useCountdown } from '~/hooks/account/useCountdown';
+import type { Instant } from '~/domain/dates';
 import { useCodeRequest, useCodeVerification } from '~/hooks/account/useSignIn';
+import { useNow } from '~/hooks/useNow';
 import type { CodeDelivery } from '~/services/account/signIn';
 import { hasErrorCode } from '~/services/apiClient';
 
@@ -33,8 +34,10 @@ export function CodeStep({ delivery, onDelivered, onChangeEmail }: CodeStepProps
     if (nextDelivery.expiresAt !== null) showToast({ message: t('account.code.resent') });
     onDelivered(nextDelivery);
   });
-  const validSeconds = useCountdown(delivery.expiresAt ?? Infinity);
-  const resendSeconds = useCountdown(delivery.resendAt);
+  const now = useNow();
+  const countSecondsUntil = (deadline: Instant) => Math.max(0, Math.ceil((deadline - now) / 1000));
+  const validSeconds = countSecondsUntil(delivery.expiresAt ?? Infinity);
+  const resendSeconds = countSecondsUntil(delivery.resendAt);
   const isUsable = validSeconds > 0 && hasAttemptsLeft;
   const isWrongCode = hasErrorCode(verification.error, 'invalid_code');
 

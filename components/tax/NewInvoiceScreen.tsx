@@ -5,7 +5,7 @@ import { InvoiceForm } from '~/components/tax/InvoiceForm';
 import { Screen } from '~/components/ui';
 import { getDateInMonth, type Month } from '~/domain/dates';
 import { selectTerms } from '~/domain/workplaces/payTerms';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 /** The suggested date is in `month`, so that the invoice appears in the list that the user left. */

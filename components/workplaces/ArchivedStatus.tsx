@@ -7,8 +7,8 @@ import type { Month } from '~/domain/dates';
 import { getLatestTerms } from '~/domain/workplaces/termsHistory';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useCommitChange } from '~/hooks/useCommitChange';
+import { useCurrentMonth } from '~/hooks/useToday';
 import { useActiveLimit } from '~/hooks/workplaces/useActiveLimit';
-import { useCurrentMonth } from '~/hooks/workplaces/useWorkplace';
 import { reactivateWorkplace } from '~/services/workplaces/archiveWorkplace';
 
 export function ArchivedStatus({ workplace }: { workplace: WorkplaceWithTerms }) {

@@ -16,9 +16,9 @@ import { suggestColor } from '~/domain/workplaces/suggestions';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useGoBack } from '~/hooks/useGoBack';
+import { useCurrentMonth } from '~/hooks/useToday';
 import { useActiveWorkplaces, useWorkplaces } from '~/hooks/useWorkplaces';
 import { useActiveLimit } from '~/hooks/workplaces/useActiveLimit';
-import { useCurrentMonth } from '~/hooks/workplaces/useWorkplace';
 import { createWorkplace } from '~/services/workplaces/saveWorkplace';
 
 const DEFAULT_RADIUS_M = 200;

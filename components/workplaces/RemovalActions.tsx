@@ -11,7 +11,8 @@ import { selectTerms } from '~/domain/workplaces/payTerms';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { useGoBack } from '~/hooks/useGoBack';
-import { useCurrentMonth, useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';
+import { useCurrentMonth } from '~/hooks/useToday';
+import { useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';
 import { archiveWorkplace } from '~/services/workplaces/archiveWorkplace';
 import { deleteWorkplace } from '~/services/workplaces/saveWorkplace';
 

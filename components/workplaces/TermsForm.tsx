@@ -14,7 +14,7 @@ import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useGoBack } from '~/hooks/useGoBack';
-import { useCurrentMonth } from '~/hooks/workplaces/useWorkplace';
+import { useCurrentMonth } from '~/hooks/useToday';
 import {
   addPayTerms,
   correctPayTerms,

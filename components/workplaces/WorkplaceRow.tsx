@@ -6,7 +6,7 @@ import { formatRate } from '~/components/workplaces/formatTerms';
 import { selectTerms } from '~/domain/workplaces/payTerms';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useFormatter } from '~/hooks/useFormatter';
-import { useCurrentMonth } from '~/hooks/workplaces/useWorkplace';
+import { useCurrentMonth } from '~/hooks/useToday';
 
 export function WorkplaceRow({ workplace }: { workplace: WorkplaceWithTerms }) {
   const { t } = useTranslation();

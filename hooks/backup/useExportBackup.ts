@@ -1,8 +1,8 @@
 import { useAccountStore } from '~/contexts/AccountStoreContext';
-import { getProfile, updateProfile } from '~/database/queries/profile';
+import { updateProfile } from '~/database/queries/profile';
+import { useProfile } from '~/hooks/account/useProfile';
 import { useBlockingMutation } from '~/hooks/useBlockingMutation';
 import { useCommitChange } from '~/hooks/useCommitChange';
-import { useDatabaseQuery } from '~/hooks/useDatabaseQuery';
 import { useShareErrorHandler } from '~/hooks/useShareErrorHandler';
 import { shareBackup } from '~/services/backup/shareBackup';
 
@@ -10,10 +10,7 @@ export function useExportBackup() {
   const store = useAccountStore();
   const { commit } = useCommitChange();
   const onError = useShareErrorHandler();
-  const lastExportAt = useDatabaseQuery(
-    ['lastExportAt'],
-    ({ database }) => getProfile(database).lastExportAt
-  );
+  const { lastExportAt } = useProfile();
 
   const mutation = useBlockingMutation(async () => {
     await shareBackup(store);

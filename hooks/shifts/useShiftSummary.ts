@@ -1,3 +1,4 @@
+import { sumQuantities } from '~/domain/procedures/portfolio';
 import { priceShift } from '~/domain/shifts/pricing';
 import type { Shift } from '~/domain/shifts/shift';
 import { getShiftState } from '~/domain/shifts/shiftState';
@@ -32,6 +33,6 @@ export function useShiftSummary(shift: Shift, workplace: WorkplaceWithTerms) {
     price,
     status: getStatus(),
     isSalaried: price.reason.kind === 'includedInSalary',
-    procedureCount: procedures.reduce((total, { quantity }) => total + quantity, 0),
+    procedureCount: sumQuantities(procedures),
   };
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccountStore } from '~/contexts/AccountStoreContext';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { refreshTaxTables } from '~/services/tax/refreshTaxTables';
 
 /** Refreshes the tables on launch and on each new day. After a failure the known tables stay. */

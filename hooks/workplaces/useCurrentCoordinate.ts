@@ -23,9 +23,6 @@ export function useCurrentCoordinate(onLocate: (coordinate: Coordinate) => void)
     return null;
   }
 
-  const { mutate, isPending, isError, data } = useMutation({
-    mutationFn: locateDevice,
-    networkMode: 'always',
-  });
+  const { mutate, isPending, isError, data } = useMutation({ mutationFn: locateDevice });
   return { locate: mutate, isLocating: isPending, failure: isError ? ('noFix' as const) : data };
 }

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { listOpenShifts } from '~/database/queries/shifts';
+import { findOpenShift } from '~/database/queries/detectionShifts';
 import { hasRecords, listUpcomingShiftIds } from '~/database/queries/workplaceChanges';
-import { getMonthOfDate, type Month } from '~/domain/dates';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
-import { useDatabaseQuery, useToday } from '~/hooks/useDatabaseQuery';
+import { useDatabaseQuery } from '~/hooks/useDatabaseQuery';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 /** Returns the workplace of the route's `id` parameter. */
@@ -16,11 +15,7 @@ export function useRouteWorkplace(): WorkplaceWithTerms | undefined {
 export function useWorkplaceUsage(id: string) {
   return useDatabaseQuery(['workplaceUsage', id], ({ database, now }) => ({
     hasRecords: hasRecords(database, id),
-    hasOpenShift: listOpenShifts(database).some((shift) => shift.workplaceId === id),
+    hasOpenShift: findOpenShift(database, id) !== undefined,
     upcomingShiftCount: listUpcomingShiftIds(database, id, now).length,
   }));
-}
-
-export function useCurrentMonth(): Month {
-  return getMonthOfDate(useToday());
 }

@@ -9,8 +9,8 @@ import { MonthSummary } from '~/components/home/MonthSummary';
 import { ReceivablesCard } from '~/components/home/ReceivablesCard';
 import { EstimateDisclaimer, IconButton, Screen } from '~/components/ui';
 import { useDayPeriod } from '~/hooks/home/useHomeSummary';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 export default function HomeRoute() {

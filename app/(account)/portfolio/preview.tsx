@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 
 import { DocumentScreen } from '~/components/documents/DocumentScreen';
 import { usePortfolioHtml } from '~/hooks/documents/useDocumentHtml';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 
 const paramsSchema = z.object({
   fromDate: z.string().date().nullable().catch(null),

@@ -7,7 +7,7 @@ import { ShiftFormScreen } from '~/components/shifts/form/ShiftFormScreen';
 import { createFormValues } from '~/components/shifts/form/shiftFormValues';
 import { NoWorkplaceState } from '~/components/shifts/NoWorkplaceState';
 import { Screen } from '~/components/ui';
-import { useToday } from '~/hooks/useDatabaseQuery';
+import { useToday } from '~/hooks/useToday';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
 
 const dateSchema = z.string().date().startsWith('20');

@@ -1,6 +1,6 @@
 import { TaxSlipForm } from '~/components/tax/TaxSlipForm';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useMonthParam } from '~/hooks/useMonthParam';
+import { useToday } from '~/hooks/useToday';
 
 export default function NewTaxSlipRoute() {
   return <TaxSlipForm taxSlip={{ referenceMonth: useMonthParam(), paidOn: useToday() }} />;

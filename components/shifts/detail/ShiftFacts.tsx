@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ShiftTimeRange } from '~/components/shifts/ShiftTimeRange';
 import { ListGroup, ListRow, Text, WorkplaceTile } from '~/components/ui';
 import { getYear } from '~/domain/dates';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useToday } from '~/hooks/useToday';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
 import { formatRecurrenceRule } from '~/utils/formatRecurrenceRule';
 

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { StartNowButton } from '~/components/detection/StartNowButton';
 import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
-import { useToday } from '~/hooks/useDatabaseQuery';
 import { useGoBack } from '~/hooks/useGoBack';
+import { useToday } from '~/hooks/useToday';
 import { useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';
 
 /** Starting leaves the form, so it is offered only while the form holds nothing to lose. */

@@ -5,8 +5,8 @@ import type { Instant } from '~/domain/dates';
 
 const TICK_MS = 1000;
 
-/** Re-renders the calling component every second. */
-export function useElapsedMs(start: Instant): number {
+/** Returns the time on the app's clock, and re-renders the calling component every second. */
+export function useNow(): Instant {
   const { clock } = usePlatform().adapters;
   const [now, setNow] = useState(() => clock.now());
 
@@ -15,5 +15,5 @@ export function useElapsedMs(start: Instant): number {
     return () => clearInterval(interval);
   }, [clock]);
 
-  return Math.max(0, now - start);
+  return now;
 }
