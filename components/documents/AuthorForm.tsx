@@ -9,7 +9,7 @@ import { MAX_NAME_LENGTH } from '~/domain/limits';
 import { useProfile } from '~/hooks/account/useProfile';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { useGoBack } from '~/hooks/useGoBack';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
 
 const textSchema = z.string().trim().max(MAX_NAME_LENGTH, asErrorKey('documents.author.tooLong'));
 const authorSchema = z.object({ name: textSchema, crm: textSchema });

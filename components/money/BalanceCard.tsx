@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { BalanceStatusBadge } from '~/components/money/BalanceStatusBadge';
 import { Card, ProgressBar, Text, WorkplaceTile } from '~/components/ui';
-import { useTitleWidth } from '~/components/ui/useTitleWidth';
 import type { MonthBalance } from '~/domain/ledger/monthBalance';
 import { ZERO_CENTS } from '~/domain/money';
 import type { BalanceWithNet } from '~/hooks/money/useBalances';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useTitleWidth } from '~/hooks/useTitleWidth';
 
 interface BalanceCardProps extends BalanceWithNet {
   showMonth?: boolean;

@@ -1,8 +1,8 @@
 import { PaymentForm } from '~/components/money/PaymentForm';
-import { convertPaymentToInput } from '~/components/money/paymentFormValues';
 import type { Payment } from '~/database/schema';
 import { usePaymentTargets } from '~/hooks/money/usePaymentTargets';
 import { useFormatter } from '~/hooks/useFormatter';
+import { convertPaymentToInput } from '~/utils/forms/paymentFormValues';
 
 export function EditPaymentForm({ payment }: { payment: Payment }) {
   const formatter = useFormatter();

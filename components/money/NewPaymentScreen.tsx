@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { PaymentForm } from '~/components/money/PaymentForm';
-import { UNANSWERED_REMAINDER } from '~/components/money/paymentFormValues';
 import { NoWorkplaceState } from '~/components/shifts/NoWorkplaceState';
 import { Screen } from '~/components/ui';
 import type { Month } from '~/domain/dates';
 import { useMonthBalances } from '~/hooks/money/useBalances';
 import { useToday } from '~/hooks/useToday';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
+import { UNANSWERED_REMAINDER } from '~/utils/forms/paymentFormValues';
 
 interface NewPaymentScreenProps {
   /** Defaults to the first workplace that owes something in `month`. */

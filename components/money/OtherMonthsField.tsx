@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PaymentFormInput } from '~/components/money/paymentFormValues';
 import { Chip, Field } from '~/components/ui';
 import type { Month } from '~/domain/dates';
 import type { PaymentTarget } from '~/domain/payments/allocation';
 import { useFormatter } from '~/hooks/useFormatter';
 import { capitalize } from '~/utils/format';
+import type { PaymentFormInput } from '~/utils/forms/paymentFormValues';
 
 interface OtherMonthsFieldProps {
   targets: readonly PaymentTarget[];

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { DeleteButton } from '~/components/money/DeleteButton';
 import { FormSummary } from '~/components/money/FormSummary';
 import { OtherMonthsField } from '~/components/money/OtherMonthsField';
-import type { PaymentFormInput } from '~/components/money/paymentFormValues';
 import { PaymentRow } from '~/components/money/PaymentRow';
 import { RemainderFields } from '~/components/money/RemainderFields';
-import { usePaymentForm } from '~/components/money/usePaymentForm';
 import { WorkplaceField } from '~/components/money/WorkplaceField';
 import {
   AmountField,
@@ -20,8 +18,10 @@ import {
 } from '~/components/ui';
 import type { Payment } from '~/database/schema';
 import { sumRemainders } from '~/domain/payments/allocation';
+import { usePaymentForm } from '~/hooks/money/usePaymentForm';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
+import type { PaymentFormInput } from '~/utils/forms/paymentFormValues';
 
 interface PaymentFormProps {
   defaultValues: PaymentFormInput;

@@ -1,11 +1,11 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { PaymentFormInput } from '~/components/money/paymentFormValues';
 import { AmountField, ChoiceField } from '~/components/ui';
 import type { Cents } from '~/domain/money';
 import { REMAINDER_KINDS } from '~/domain/payments/allocation';
 import { useFormatter } from '~/hooks/useFormatter';
+import type { PaymentFormInput } from '~/utils/forms/paymentFormValues';
 
 /** Asks what the difference between the amount received and the pending amount is. */
 export function RemainderFields({ remainderCents }: { remainderCents: Cents }) {

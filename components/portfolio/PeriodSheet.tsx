@@ -8,7 +8,7 @@ import { Button, Chip, DateField, Sheet } from '~/components/ui';
 import { getDateInMonth, getMonthOfDate, getYear, type LocalDate } from '~/domain/dates';
 import type { DateRange } from '~/domain/procedures/portfolio';
 import { useToday } from '~/hooks/useToday';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
 
 const rangeSchema = z
   .object({ fromDate: z.string().nullable(), toDate: z.string().nullable() })

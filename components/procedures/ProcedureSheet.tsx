@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProcedureNameField } from '~/components/procedures/ProcedureNameField';
-import { procedureSchema } from '~/components/procedures/procedureSchema';
 import { Button, Note, SelectField, Sheet, Stepper, Text, TextField } from '~/components/ui';
 import {
   MAX_PROCEDURE_QUANTITY,
@@ -14,6 +13,7 @@ import {
 } from '~/domain/procedures/procedure';
 import { useConfirmDiscard } from '~/hooks/useConfirmDiscard';
 import { formatProcedureCategory } from '~/utils/formatProcedureCategory';
+import { procedureSchema } from '~/utils/forms/procedureSchema';
 
 const EMPTY_PROCEDURE: ProcedureInput = { name: '', category: 'other', quantity: 1, notes: '' };
 

@@ -7,7 +7,7 @@ import { Button, Sheet, TextField } from '~/components/ui';
 import { parseInviteCode } from '~/domain/account/codes';
 import { useReferralClaim } from '~/hooks/account/useReferrals';
 import { formatRequestError } from '~/utils/formatRequestError';
-import { rejectValue } from '~/utils/formSchemas';
+import { rejectValue } from '~/utils/forms/fieldSchemas';
 
 const claimFormSchema = z.object({
   code: z

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ReviewCardHeader } from '~/components/review/ReviewCardHeader';
-import { createReviewText } from '~/components/review/reviewText';
 import { Button, Card, Note, Text } from '~/components/ui';
 import type { ButtonVariant } from '~/components/ui/Button';
 import type { ReviewAnswer, ReviewCase } from '~/domain/detection/reviewCases';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
+import { createReviewText } from '~/utils/createReviewText';
 
 const MAIN_ANSWER_COUNT = 2;
 

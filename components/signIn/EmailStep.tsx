@@ -7,7 +7,7 @@ import { RequestErrorBanner } from '~/components/account/RequestErrorBanner';
 import { Button, Screen, Text, TextField } from '~/components/ui';
 import { useCodeRequest } from '~/hooks/account/useSignIn';
 import type { CodeDelivery } from '~/services/account/signIn';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
 
 // Checks only the shape: the server decides, and it accepts accented addresses.
 const emailFormSchema = z.object({

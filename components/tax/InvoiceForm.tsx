@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { DeleteButton } from '~/components/money/DeleteButton';
 import { FormSummary } from '~/components/money/FormSummary';
 import { WorkplaceField } from '~/components/money/WorkplaceField';
-import { invoiceFormSchema } from '~/components/tax/formSchemas';
 import {
   AmountField,
   ChipGroup,
@@ -23,6 +22,7 @@ import { useLastTaxRates } from '~/hooks/tax/useSelfEmployed';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 import { deleteRecord, saveRecord } from '~/services/money/records';
+import { invoiceFormSchema } from '~/utils/forms/taxFormSchemas';
 
 /** The starting rates of Simples Nacional's annexes III and V, and of Lucro Presumido. */
 const RATE_PRESETS = [

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '~/components/money/DeleteButton';
 import { WorkplaceField } from '~/components/money/WorkplaceField';
-import { type PayItemFormInput, payItemFormSchema } from '~/components/tax/formSchemas';
 import { PayItemTaxFields } from '~/components/tax/PayItemTaxFields';
-import { usePayItemActions } from '~/components/tax/usePayItemActions';
 import {
   AmountField,
   ChipGroup,
@@ -26,7 +24,9 @@ import {
   UNTAXED_DEDUCTION,
 } from '~/domain/tax/payItemPresets';
 import type { Workplace } from '~/domain/workplaces/workplace';
+import { usePayItemActions } from '~/hooks/tax/usePayItemActions';
 import { useFormatter } from '~/hooks/useFormatter';
+import { type PayItemFormInput, payItemFormSchema } from '~/utils/forms/taxFormSchemas';
 
 const PRESET_KEYS = Object.keys(PAY_ITEM_PRESETS) as PayItemPresetKey[];
 const FREQUENCIES = ['once', 'recurring'] as const;

@@ -1,9 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { PayItemFormInput } from '~/components/tax/formSchemas';
 import { ChoiceField, ListGroup, MoreOptions, SwitchField } from '~/components/ui';
 import { PAY_ITEM_TAXATIONS } from '~/domain/ledger/payItem';
+import type { PayItemFormInput } from '~/utils/forms/taxFormSchemas';
 
 /** The tax bases that a pay item affects, and the part of the payslip in which it is taxed. */
 export function PayItemTaxFields() {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeleteButton } from '~/components/money/DeleteButton';
-import { taxSlipFormSchema } from '~/components/tax/formSchemas';
 import {
   AmountField,
   ChipGroup,
@@ -18,6 +17,7 @@ import { type TaxSlip, taxSlips } from '~/database/schema';
 import { useRecordActions } from '~/hooks/money/useRecordActions';
 import { useFormatter } from '~/hooks/useFormatter';
 import { deleteRecord, saveRecord } from '~/services/money/records';
+import { taxSlipFormSchema } from '~/utils/forms/taxFormSchemas';
 
 const SLIP_NAMES = ['DAS', 'DARF', 'ISS', 'GPS'];
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
-import { useTitleWidth } from '~/components/ui/useTitleWidth';
+import { useTitleWidth } from '~/hooks/useTitleWidth';
 
 const ROW_CLASS = 'min-h-[52px] flex-row items-center gap-3 py-3';
 /** Fits a usual workplace name on one line. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Field, Icon } from '~/components/ui';
-import { useFormSection } from '~/components/workplaces/useFormSection';
 import { useTheme } from '~/contexts/ThemeContext';
 import { WORKPLACE_COLORS } from '~/domain/workplaces/workplace';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
 
 export function ColorField() {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Amount, Card, ListGroup, ListRow, Text, WorkplaceTile } from '~/components/ui';
-import { formatPaymentDelay } from '~/components/workplaces/formatTerms';
 import { selectTerms } from '~/domain/workplaces/payTerms';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useCurrentMonth } from '~/hooks/useToday';
+import { formatPaymentDelay } from '~/utils/formatTerms';
 
 export function CurrentTerms({ workplace }: { workplace: WorkplaceWithTerms }) {
   const { t } = useTranslation();

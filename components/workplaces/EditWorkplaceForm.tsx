@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { FormScreen, SectionHeader } from '~/components/ui';
-import { createDetailsSchema, toDetailsInput } from '~/components/workplaces/detailsSchema';
 import { LocationFields } from '~/components/workplaces/LocationFields';
 import { NameField } from '~/components/workplaces/NameField';
 import { OptionalDetailsFields } from '~/components/workplaces/OptionalDetailsFields';
@@ -15,6 +14,7 @@ import { useGoBack } from '~/hooks/useGoBack';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 import { useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';
 import { updateWorkplace } from '~/services/workplaces/saveWorkplace';
+import { createDetailsSchema, toDetailsInput } from '~/utils/forms/workplaceDetailsSchema';
 
 export function EditWorkplaceForm({ workplace }: { workplace: Workplace }) {
   const { t } = useTranslation();

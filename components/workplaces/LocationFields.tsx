@@ -12,10 +12,10 @@ import {
   Stepper,
   SwitchField,
 } from '~/components/ui';
-import { useFormSection } from '~/components/workplaces/useFormSection';
 import { usePlatform } from '~/contexts/PlatformContext';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '~/domain/limits';
 import { useCurrentCoordinate } from '~/hooks/workplaces/useCurrentCoordinate';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
 
 const RADIUS_STEP_M = 50;
 

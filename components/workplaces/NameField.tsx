@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '~/components/ui';
-import { useFormSection } from '~/components/workplaces/useFormSection';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
 
 export function NameField() {
   const { t } = useTranslation();

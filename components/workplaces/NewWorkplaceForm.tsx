@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { FormScreen, MonthField, MoreOptions } from '~/components/ui';
-import { createDetailsSchema } from '~/components/workplaces/detailsSchema';
 import { LocationFields } from '~/components/workplaces/LocationFields';
 import { NameField } from '~/components/workplaces/NameField';
 import { OptionalDetailsFields } from '~/components/workplaces/OptionalDetailsFields';
 import { OptionalTermsFields } from '~/components/workplaces/OptionalTermsFields';
 import { TermsFields } from '~/components/workplaces/TermsFields';
-import { termsSchema, toTermsInput } from '~/components/workplaces/termsSchema';
 import { usePlatform } from '~/contexts/PlatformContext';
 import { suggestColor } from '~/domain/workplaces/suggestions';
 import { useCommitChange } from '~/hooks/useCommitChange';
@@ -20,6 +18,8 @@ import { useCurrentMonth } from '~/hooks/useToday';
 import { useActiveWorkplaces, useWorkplaces } from '~/hooks/useWorkplaces';
 import { useActiveLimit } from '~/hooks/workplaces/useActiveLimit';
 import { createWorkplace } from '~/services/workplaces/saveWorkplace';
+import { termsSchema, toTermsInput } from '~/utils/forms/termsSchema';
+import { createDetailsSchema } from '~/utils/forms/workplaceDetailsSchema';
 
 const DEFAULT_RADIUS_M = 200;
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField, TextField } from '~/components/ui';
 import { ColorField } from '~/components/workplaces/ColorField';
-import { useFormSection } from '~/components/workplaces/useFormSection';
 import { BRAZIL_TIME_ZONES, getTimeZoneLabel } from '~/constants/timeZones';
 import { usePlatform } from '~/contexts/PlatformContext';
 import { formatCnpj, parseCnpj } from '~/domain/workplaces/cnpj';
 import { suggestCode } from '~/domain/workplaces/suggestions';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
 
 export function OptionalDetailsFields({ usedCodes }: { usedCodes: readonly string[] }) {
   const { t } = useTranslation();

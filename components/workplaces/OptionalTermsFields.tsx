@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, ListGroup, MoreOptions, SwitchField, TextField } from '~/components/ui';
-import { useFormSection } from '~/components/workplaces/useFormSection';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
 
 const SPECIAL_RATES = ['nightRate', 'weekendRate', 'weekendNightRate'] as const;
 

@@ -8,9 +8,9 @@ import {
   SwitchField,
   TextField,
 } from '~/components/ui';
-import { RESIDENT_RATE_PCTS } from '~/components/workplaces/termsSchema';
-import { useFormSection } from '~/components/workplaces/useFormSection';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
+import { RESIDENT_RATE_PCTS } from '~/utils/forms/termsSchema';
 
 const SCHEME_KINDS = {
   employee: ['general', 'resident'],

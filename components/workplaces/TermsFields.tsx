@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AmountField, ChoiceField, Note, PickerField } from '~/components/ui';
-import { formatPaymentDelay } from '~/components/workplaces/formatTerms';
 import { SchemeFields } from '~/components/workplaces/SchemeFields';
-import { useFormSection } from '~/components/workplaces/useFormSection';
 import { MAX_PAYMENT_DELAY_MONTHS } from '~/domain/limits';
 import {
   type Employment,
@@ -13,6 +11,8 @@ import {
   PAY_TYPES,
 } from '~/domain/workplaces/payTerms';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useFormSection } from '~/hooks/workplaces/useFormSection';
+import { formatPaymentDelay } from '~/utils/formatTerms';
 
 const PAY_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 const DELAYS = Array.from({ length: MAX_PAYMENT_DELAY_MONTHS + 1 }, (_, index) => index);

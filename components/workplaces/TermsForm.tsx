@@ -6,7 +6,6 @@ import { z } from 'zod/v3';
 import { Banner, FormScreen, IconButton, MonthField } from '~/components/ui';
 import { OptionalTermsFields } from '~/components/workplaces/OptionalTermsFields';
 import { TermsFields } from '~/components/workplaces/TermsFields';
-import { termsSchema, toTermsInput } from '~/components/workplaces/termsSchema';
 import { useAccountStore } from '~/contexts/AccountStoreContext';
 import { type PayTerms, selectTerms } from '~/domain/workplaces/payTerms';
 import { getLastMonth, getStartRange } from '~/domain/workplaces/termsHistory';
@@ -21,7 +20,8 @@ import {
   deletePayTerms,
   needsContractHours,
 } from '~/services/workplaces/changeTerms';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
+import { termsSchema, toTermsInput } from '~/utils/forms/termsSchema';
 
 const schema = z.object({ terms: termsSchema });
 

@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '~/components/ui';
-import { formatRate } from '~/components/workplaces/formatTerms';
 import type { PayTerms } from '~/domain/workplaces/payTerms';
 import { getLastMonth } from '~/domain/workplaces/termsHistory';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useFormatter } from '~/hooks/useFormatter';
+import { formatRate } from '~/utils/formatTerms';
 
 export function TermsHistory({ workplace }: { workplace: WorkplaceWithTerms }) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, WorkplaceTile } from '~/components/ui';
-import { formatRate } from '~/components/workplaces/formatTerms';
 import { selectTerms } from '~/domain/workplaces/payTerms';
 import type { WorkplaceWithTerms } from '~/domain/workplaces/workplace';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useCurrentMonth } from '~/hooks/useToday';
+import { formatRate } from '~/utils/formatTerms';
 
 export function WorkplaceRow({ workplace }: { workplace: WorkplaceWithTerms }) {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { ShiftFormScreen } from '~/components/shifts/form/ShiftFormScreen';
-import { createFormValues } from '~/components/shifts/form/shiftFormValues';
 import { NoWorkplaceState } from '~/components/shifts/NoWorkplaceState';
 import { Screen } from '~/components/ui';
 import { useToday } from '~/hooks/useToday';
 import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
+import { createFormValues } from '~/utils/forms/shiftFormValues';
 
 const dateSchema = z.string().date().startsWith('20');
 

@@ -7,7 +7,7 @@ import { Button, Sheet, TextField } from '~/components/ui';
 import { MAX_NAME_LENGTH } from '~/domain/limits';
 import { useCommitChange } from '~/hooks/useCommitChange';
 import { transferShift } from '~/services/shifts/transferShift';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
 
 const transferSchema = z.object({
   name: z

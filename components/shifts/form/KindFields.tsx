@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
 import { ChoiceField, TextField } from '~/components/ui';
 import { SHIFT_KINDS } from '~/domain/shifts/shift';
+import type { ShiftFormState } from '~/hooks/shifts/useShiftForm';
 
 export function KindFields({ state: { form, needsContractHours } }: { state: ShiftFormState }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
 import { AmountField, MoreOptions, TextField } from '~/components/ui';
+import type { ShiftFormState } from '~/hooks/shifts/useShiftForm';
 
 interface OptionalShiftFieldsProps {
   state: ShiftFormState;

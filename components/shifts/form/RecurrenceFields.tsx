@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { RuleFields } from '~/components/shifts/form/RuleFields';
-import {
-  setFormValues,
-  type ShiftForm,
-  type ShiftFormValues,
-} from '~/components/shifts/form/shiftFormValues';
 import { ChipGroup, DateField, Field, SegmentedControl } from '~/components/ui';
 import {
   createRule,
@@ -15,6 +10,7 @@ import {
   RECURRENCE_PRESETS,
 } from '~/domain/shifts/recurrence';
 import { setScheduleHours } from '~/domain/shifts/schedule';
+import { setFormValues, type ShiftForm, type ShiftFormValues } from '~/utils/forms/shiftFormValues';
 
 const RULE_KINDS = ['weekly', 'everyNDays', 'nthWeekday'] as const;
 

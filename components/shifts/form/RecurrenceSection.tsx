@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { RecurrenceFields } from '~/components/shifts/form/RecurrenceFields';
-import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
 import { ListGroup, MoreOptions, Note, SwitchField } from '~/components/ui';
+import type { ShiftFormState } from '~/hooks/shifts/useShiftForm';
 import { useFormatter } from '~/hooks/useFormatter';
 import { formatRecurrenceRule } from '~/utils/formatRecurrenceRule';
 

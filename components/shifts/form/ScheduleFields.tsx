@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ShiftForm } from '~/components/shifts/form/shiftFormValues';
 import { Button, ChipGroup, DateField, Field, TimeField } from '~/components/ui';
 import {
   getEndDayOffset,
@@ -12,6 +11,7 @@ import {
   TIME_PRESETS,
   updateSchedule,
 } from '~/domain/shifts/schedule';
+import type { ShiftForm } from '~/utils/forms/shiftFormValues';
 
 interface ScheduleFieldsProps {
   form: ShiftForm;

@@ -7,21 +7,21 @@ import { RecurrenceSection } from '~/components/shifts/form/RecurrenceSection';
 import { ScheduleFields } from '~/components/shifts/form/ScheduleFields';
 import { ShiftConflicts } from '~/components/shifts/form/ShiftConflicts';
 import { ShiftFormSummary } from '~/components/shifts/form/ShiftFormSummary';
+import { SplitField } from '~/components/shifts/form/SplitField';
+import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
+import { ChoiceField, EstimateDisclaimer, FormScreen } from '~/components/ui';
+import { usePlatform } from '~/contexts/PlatformContext';
+import type { Schedule } from '~/domain/shifts/schedule';
+import { useShiftForm } from '~/hooks/shifts/useShiftForm';
+import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
+import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
+import { isRecurrenceError } from '~/services/shifts/shiftPlan';
 import {
   moveRecurrence,
   parseContractHours,
   setFormValues,
   type ShiftFormValues,
-} from '~/components/shifts/form/shiftFormValues';
-import { SplitField } from '~/components/shifts/form/SplitField';
-import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
-import { useShiftForm } from '~/components/shifts/form/useShiftForm';
-import { ChoiceField, EstimateDisclaimer, FormScreen } from '~/components/ui';
-import { usePlatform } from '~/contexts/PlatformContext';
-import type { Schedule } from '~/domain/shifts/schedule';
-import { useActiveWorkplaces } from '~/hooks/useWorkplaces';
-import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
-import { isRecurrenceError } from '~/services/shifts/shiftPlan';
+} from '~/utils/forms/shiftFormValues';
 
 interface ShiftFormScreenProps {
   baseValues: ShiftFormValues;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
 import { ListGroup, SwitchField } from '~/components/ui';
 import { getMonthOfDate } from '~/domain/dates';
 import { getWindowHours, selectTerms } from '~/domain/workplaces/payTerms';
+import type { ShiftFormState } from '~/hooks/shifts/useShiftForm';
 
 export function SplitField({
   state: { form, values, workplace, preview },

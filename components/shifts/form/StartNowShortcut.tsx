@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { StartNowButton } from '~/components/detection/StartNowButton';
-import type { ShiftFormState } from '~/components/shifts/form/useShiftForm';
+import type { ShiftFormState } from '~/hooks/shifts/useShiftForm';
 import { useGoBack } from '~/hooks/useGoBack';
 import { useToday } from '~/hooks/useToday';
 import { useWorkplaceUsage } from '~/hooks/workplaces/useWorkplace';

@@ -4,7 +4,7 @@ import { TextField, type TextFieldProps } from '~/components/ui/form/TextField';
 import { parseAmount, ZERO_CENTS } from '~/domain/money';
 import { useFormatter } from '~/hooks/useFormatter';
 
-/** Holds text; validate it with a schema from utils/formSchemas.ts. */
+/** Holds text; validate it with a schema from utils/forms/fieldSchemas.ts. */
 export function AmountField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   const { formatAmountInput } = useFormatter();
   return (

@@ -3,9 +3,9 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorScrollContext } from '~/components/ui/form/ErrorScrollContext';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { ErrorScrollContext } from '~/contexts/ErrorScrollContext';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { isTranslationKey } from '~/locales/i18n';
 

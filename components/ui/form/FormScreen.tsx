@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Banner } from '~/components/ui/Banner';
 import { Button } from '~/components/ui/Button';
-import { ErrorScrollContext } from '~/components/ui/form/ErrorScrollContext';
-import { useErrorScroll } from '~/components/ui/form/useErrorScroll';
-import { useUnsavedChangesGuard } from '~/components/ui/form/useUnsavedChangesGuard';
 import { Screen } from '~/components/ui/Screen';
 import type { ScreenHeaderProps } from '~/components/ui/ScreenHeader';
+import { ErrorScrollContext } from '~/contexts/ErrorScrollContext';
+import { useErrorScroll } from '~/hooks/useErrorScroll';
+import { useUnsavedChangesGuard } from '~/hooks/useUnsavedChangesGuard';
 
 interface FormScreenProps<Input extends FieldValues, Output>
   extends ScreenHeaderProps, PropsWithChildren {

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ShiftDetailScreen } from '~/components/shifts/detail/ShiftDetailScreen';
 import { ShiftFormScreen } from '~/components/shifts/form/ShiftFormScreen';
-import { toFormValues } from '~/components/shifts/form/shiftFormValues';
 import { useShiftDetail } from '~/hooks/shifts/useShiftDetail';
 import { useFormatter } from '~/hooks/useFormatter';
+import { toFormValues } from '~/utils/forms/shiftFormValues';
 
 export default function EditShiftRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

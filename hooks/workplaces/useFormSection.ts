@@ -1,7 +1,7 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
-import type { DetailsInput } from '~/components/workplaces/detailsSchema';
-import type { TermsInput } from '~/components/workplaces/termsSchema';
+import type { TermsInput } from '~/utils/forms/termsSchema';
+import type { DetailsInput } from '~/utils/forms/workplaceDetailsSchema';
 
 /** The form of a new workplace has both sections. Each edit form has one. */
 interface WorkplaceFormValues {

@@ -3,13 +3,6 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  isRecurrenceChanged,
-  parseContractHours,
-  shiftFormSchema,
-  type ShiftFormValues,
-  toInput,
-} from '~/components/shifts/form/shiftFormValues';
 import { useToast } from '~/contexts/ToastContext';
 import { lacksContractHours } from '~/domain/shifts/contractHours';
 import { diffShiftInput } from '~/domain/shifts/shiftInput';
@@ -23,7 +16,14 @@ import type { ShiftPreview } from '~/services/shifts/previewShift';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
 import { saveShift } from '~/services/shifts/saveShift';
 import type { ShiftRequest } from '~/services/shifts/shiftPlan';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
+import {
+  isRecurrenceChanged,
+  parseContractHours,
+  shiftFormSchema,
+  type ShiftFormValues,
+  toInput,
+} from '~/utils/forms/shiftFormValues';
 
 export type ShiftFormState = ReturnType<typeof useShiftForm>;
 

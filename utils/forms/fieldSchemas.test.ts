@@ -3,7 +3,7 @@ import {
   optionalAmountSchema,
   percentSchema,
   positiveAmountSchema,
-} from '~/utils/formSchemas';
+} from '~/utils/forms/fieldSchemas';
 
 const getMessages = (schema, text) =>
   schema.safeParse(text).error.issues.map((issue) => issue.message);

@@ -5,7 +5,7 @@ import { formatCnpj, parseCnpj } from '~/domain/workplaces/cnpj';
 import { suggestCode } from '~/domain/workplaces/suggestions';
 import { type Workplace, WORKPLACE_COLORS } from '~/domain/workplaces/workplace';
 import type { WorkplaceDetails } from '~/services/workplaces/saveWorkplace';
-import { asErrorKey, rejectValue } from '~/utils/formSchemas';
+import { asErrorKey, rejectValue } from '~/utils/forms/fieldSchemas';
 
 const CODE_PATTERN = /^([A-Z0-9]{2,3})?$/;
 

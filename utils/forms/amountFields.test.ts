@@ -1,7 +1,7 @@
-import { shiftFormSchema } from '~/components/shifts/form/shiftFormValues';
-import { termsSchema, toTermsInput } from '~/components/workplaces/termsSchema';
 import { AMOUNT_FORMS } from '~/test/moneyFactories';
 import { createFormatter } from '~/utils/format';
+import { shiftFormSchema } from '~/utils/forms/shiftFormValues';
+import { termsSchema, toTermsInput } from '~/utils/forms/termsSchema';
 
 test.each(AMOUNT_FORMS)('each amount of the pay terms reads "%s" as %i centavos', (text, cents) => {
   const terms = termsSchema.parse({

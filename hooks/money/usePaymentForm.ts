@@ -2,11 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type PaymentFormInput,
-  paymentFormSchema,
-  UNANSWERED_REMAINDER,
-} from '~/components/money/paymentFormValues';
 import type { Payment } from '~/database/schema';
 import {
   clampToZero,
@@ -26,7 +21,12 @@ import { usePaymentTargets } from '~/hooks/money/usePaymentTargets';
 import { useRecordActions } from '~/hooks/money/useRecordActions';
 import { useFormatter } from '~/hooks/useFormatter';
 import { deletePayment, recordDeposit, updatePayment } from '~/services/money/payments';
-import { asErrorKey } from '~/utils/formSchemas';
+import { asErrorKey } from '~/utils/forms/fieldSchemas';
+import {
+  type PaymentFormInput,
+  paymentFormSchema,
+  UNANSWERED_REMAINDER,
+} from '~/utils/forms/paymentFormValues';
 
 const SETTLEMENT_FIELDS = [
   'workplaceId',

@@ -1,8 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { procedureSchema } from '~/components/procedures/procedureSchema';
-import { contractHoursSchema } from '~/components/workplaces/termsSchema';
 import type { LocalDate } from '~/domain/dates';
 import {
   createRule,
@@ -18,7 +16,9 @@ import { SHIFT_KINDS } from '~/domain/shifts/shift';
 import { type ShiftInput, toShiftInput } from '~/domain/shifts/shiftInput';
 import type { ShiftDetail } from '~/services/shifts/readShiftDetail';
 import type { Formatter } from '~/utils/format';
-import { notesSchema, optionalAmountSchema } from '~/utils/formSchemas';
+import { notesSchema, optionalAmountSchema } from '~/utils/forms/fieldSchemas';
+import { procedureSchema } from '~/utils/forms/procedureSchema';
+import { contractHoursSchema } from '~/utils/forms/termsSchema';
 
 const DEFAULT_RECURRENCE_MONTHS = 6;
 

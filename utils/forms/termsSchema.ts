@@ -11,7 +11,7 @@ import {
   optionalAmountSchema,
   percentSchema,
   rejectValue,
-} from '~/utils/formSchemas';
+} from '~/utils/forms/fieldSchemas';
 
 const SUGGESTED_FLAT_RATE_PCT = 14;
 export const RESIDENT_RATE_PCTS = [11, 20] as const;

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_PROCEDURE_NAME_LENGTH, MAX_PROCEDURE_QUANTITY } from '~/domain/procedures/procedure';
-import { asErrorKey, notesSchema } from '~/utils/formSchemas';
+import { asErrorKey, notesSchema } from '~/utils/forms/fieldSchemas';
 
 export const procedureSchema = z.object({
   name: z

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { PAY_ITEM_KINDS, PAY_ITEM_TAXATIONS } from '~/domain/ledger/payItem';
 import { MAX_NAME_LENGTH } from '~/domain/limits';
-import { asErrorKey, percentSchema, positiveAmountSchema } from '~/utils/formSchemas';
+import { asErrorKey, percentSchema, positiveAmountSchema } from '~/utils/forms/fieldSchemas';
 
 const nameSchema = z.string().trim().max(MAX_NAME_LENGTH, asErrorKey('tax.nameTooLong'));
 

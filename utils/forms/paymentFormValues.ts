@@ -4,7 +4,7 @@ import type { Payment } from '~/database/schema';
 import { type Cents, clampToZero, subtractCents } from '~/domain/money';
 import { type PaymentTarget, REMAINDER_KINDS } from '~/domain/payments/allocation';
 import type { Formatter } from '~/utils/format';
-import { amountSchema, optionalAmountSchema } from '~/utils/formSchemas';
+import { amountSchema, optionalAmountSchema } from '~/utils/forms/fieldSchemas';
 
 export const paymentFormSchema = z.object({
   workplaceId: z.string(),
