@@ -13,7 +13,7 @@ const TOPICS = [
   { name: 'control', icon: 'account-key-outline' },
 ] as const;
 
-export default function PrivacyScreen() {
+export default function PrivacyRoute() {
   const { t } = useTranslation();
   const goBack = useGoBack(useSession().accountId === null ? '/sign-in' : '/');
 

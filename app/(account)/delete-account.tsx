@@ -10,7 +10,7 @@ import { useRequest } from '~/hooks/account/useRequest';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { deleteAccount } from '~/services/account/deleteAccount';
 
-export default function DeleteAccountScreen() {
+export default function DeleteAccountRoute() {
   const { t } = useTranslation();
   const store = useAccountStore();
   const isOnline = useIsOnline();

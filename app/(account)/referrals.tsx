@@ -10,7 +10,7 @@ import { REFERRAL_DAY_COUNT } from '~/domain/account/codes';
 import { useAccount } from '~/hooks/account/useAccount';
 
 /** The `code` parameter opens the claim sheet with that code, which may be empty. */
-export default function ReferralsScreen() {
+export default function ReferralsRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const account = useAccount();

@@ -5,7 +5,7 @@ import { ReviewList } from '~/components/review/ReviewList';
 import { EmptyState, Screen } from '~/components/ui';
 import { useReviewCases } from '~/hooks/detection/useReviewCases';
 
-export default function ReviewScreen() {
+export default function ReviewRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const reviewCases = useReviewCases();

@@ -8,7 +8,7 @@ import { useSession } from '~/contexts/SessionContext';
 import { parseInviteCode } from '~/domain/account/codes';
 
 /** Keeps the link's code for the next sign-in, or offers it to the account that is signed in. */
-export default function InviteLinkScreen() {
+export default function InviteLinkRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const { deviceStore } = usePlatform().adapters;

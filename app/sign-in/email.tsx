@@ -4,7 +4,7 @@ import { CodeStep } from '~/components/signIn/CodeStep';
 import { EmailStep } from '~/components/signIn/EmailStep';
 import type { CodeDelivery } from '~/services/account/signIn';
 
-export default function EmailSignInScreen() {
+export default function EmailSignInRoute() {
   const [email, setEmail] = useState('');
   const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
 

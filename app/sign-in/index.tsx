@@ -3,7 +3,7 @@ import { SignInHero } from '~/components/signIn/SignInHero';
 import { SignInOptions } from '~/components/signIn/SignInOptions';
 import { Screen } from '~/components/ui';
 
-export default function SignInScreen() {
+export default function SignInRoute() {
   return (
     <Screen>
       <SignInHero />

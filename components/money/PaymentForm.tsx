@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeleteButton } from '~/components/money/DeleteButton';
 import { FormSummary } from '~/components/money/FormSummary';
 import { OtherMonthsField } from '~/components/money/OtherMonthsField';
 import { PaymentRow } from '~/components/money/PaymentRow';
@@ -11,6 +10,7 @@ import {
   AmountField,
   Chip,
   DateField,
+  DeleteButton,
   EstimateDisclaimer,
   FormScreen,
   ListGroup,

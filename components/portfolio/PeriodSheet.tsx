@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod/v3';
 
 import { Button, Chip, DateField, Sheet } from '~/components/ui';
-import { getDateInMonth, getMonthOfDate, getYear, type LocalDate } from '~/domain/dates';
+import { findPeriodPreset, listPeriodPresets } from '~/domain/procedures/periodPresets';
 import type { DateRange } from '~/domain/procedures/portfolio';
 import { useToday } from '~/hooks/useToday';
 import { asErrorKey } from '~/utils/forms/fieldSchemas';
@@ -16,24 +16,6 @@ const rangeSchema = z
     path: ['toDate'],
     message: asErrorKey('documents.portfolio.period.reversed'),
   });
-
-function listPresets(today: LocalDate) {
-  const month = getMonthOfDate(today);
-  const year = getYear(today);
-  return [
-    { name: 'all', fromDate: null, toDate: null },
-    { name: 'month', fromDate: `${month}-01`, toDate: getDateInMonth(month, 31) },
-    { name: 'year', fromDate: `${year}-01-01`, toDate: `${year}-12-31` },
-    { name: 'lastYear', fromDate: `${year - 1}-01-01`, toDate: `${year - 1}-12-31` },
-  ] as const;
-}
-
-/** Returns the preset that equals `range`, if any. */
-export function findPeriodPreset(range: DateRange, today: LocalDate) {
-  return listPresets(today).find(
-    ({ fromDate, toDate }) => fromDate === range.fromDate && toDate === range.toDate
-  );
-}
 
 interface PeriodSheetProps {
   range: DateRange;
@@ -62,7 +44,7 @@ export function PeriodSheet({ range, onSelect, onClose }: PeriodSheetProps) {
         <Button label={t('documents.portfolio.period.apply')} onPress={handleSubmit(selectRange)} />
       }>
       <View className="flex-row flex-wrap gap-x-2">
-        {listPresets(today).map((preset) => (
+        {listPeriodPresets(today).map((preset) => (
           <Chip
             key={preset.name}
             label={t(`documents.portfolio.period.${preset.name}`)}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { findPeriodPreset, PeriodSheet } from '~/components/portfolio/PeriodSheet';
+import { PeriodSheet } from '~/components/portfolio/PeriodSheet';
 import { Chip, Input, OptionList, Sheet } from '~/components/ui';
+import { findPeriodPreset } from '~/domain/procedures/periodPresets';
 import type { PortfolioFilter } from '~/domain/procedures/portfolio';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useToday } from '~/hooks/useToday';

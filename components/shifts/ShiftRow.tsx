@@ -13,19 +13,17 @@ import { useFormatter } from '~/hooks/useFormatter';
 interface ShiftRowProps {
   shift: Shift;
   workplace: WorkplaceWithTerms;
-  showDate?: boolean;
   /** Called before the detail opens. */
   onOpen?(): void;
 }
 
-export function ShiftRow({ shift, workplace, showDate, onOpen }: ShiftRowProps) {
+export function ShiftRow({ shift, workplace, onOpen }: ShiftRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatCompactAmount, formatShortDateWithWeekday } = useFormatter();
+  const { formatCompactAmount } = useFormatter();
   const { status, isSalaried, procedureCount } = useShiftSummary(shift, workplace);
   const isTransferred = shift.transferredTo !== null;
   const details = [
-    showDate && formatShortDateWithWeekday(shift.startDate),
     isTransferred && t('shifts.transfer.to', { name: shift.transferredTo }),
     shift.kind === 'extra' && t('shifts.kind.extra'),
     procedureCount > 0 && t('procedures.count', { count: procedureCount }),

@@ -3,13 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeleteButton } from '~/components/money/DeleteButton';
 import { FormSummary } from '~/components/money/FormSummary';
 import { WorkplaceField } from '~/components/money/WorkplaceField';
 import {
   AmountField,
   ChipGroup,
   DateField,
+  DeleteButton,
   EstimateDisclaimer,
   FormScreen,
   TextField,

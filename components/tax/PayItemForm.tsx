@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteButton } from '~/components/money/DeleteButton';
 import { WorkplaceField } from '~/components/money/WorkplaceField';
 import { PayItemTaxFields } from '~/components/tax/PayItemTaxFields';
 import {
   AmountField,
   ChipGroup,
   ChoiceField,
+  DeleteButton,
   EstimateDisclaimer,
   Field,
   FormScreen,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { NetPayCard } from '~/components/tax/NetPayCard';
 import { NoPayslipJobState } from '~/components/tax/NoPayslipJobState';
 import { PayslipLines } from '~/components/tax/PayslipLines';
-import { PayslipNotices } from '~/components/tax/PayslipNotices';
+import { PayslipWarnings } from '~/components/tax/PayslipWarnings';
 import { Button, ChipGroup, EmptyState, Text } from '~/components/ui';
 import type { Month } from '~/domain/dates';
 import { useMonthPayslips } from '~/hooks/tax/useMonthPayslips';
@@ -71,7 +71,7 @@ export function PayslipSegment({ month, workplaceId, onWorkplaceChange }: Paysli
               {t('tax.payslip.tableDate', { date: formatNumericDate(payslip.socialTableDate) })}
             </Text>
           </View>
-          <PayslipNotices payslip={payslip} ceilingExcessCents={ceilingExcessCents} />
+          <PayslipWarnings payslip={payslip} ceilingExcessCents={ceilingExcessCents} />
         </>
       ) : (
         <EmptyState

@@ -3,11 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeleteButton } from '~/components/money/DeleteButton';
 import {
   AmountField,
   ChipGroup,
   DateField,
+  DeleteButton,
   EstimateDisclaimer,
   FormScreen,
   MonthField,

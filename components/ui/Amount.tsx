@@ -1,7 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
 import { Text } from '~/components/ui/Text';
-import type { ColorToken } from '~/constants/colors';
 import { useTheme } from '~/contexts/ThemeContext';
 import type { Cents } from '~/domain/money';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -12,16 +11,15 @@ const LONG_AMOUNT_CENTS = 100_000_000;
 interface AmountProps {
   cents: Cents;
   variant?: 'display' | 'title';
-  color?: ColorToken;
 }
 
 /** The key amount of a card, with smaller centavos. */
-export function Amount({ cents, variant = 'display', color = 'text' }: AmountProps) {
+export function Amount({ cents, variant = 'display' }: AmountProps) {
   const { integer, fraction } = useFormatter().splitAmount(cents);
-  const fractionColor = useTheme().colors[color === 'text' ? 'textMuted' : color];
+  const fractionColor = useTheme().colors.textMuted;
   const fittedVariant = Math.abs(cents) >= LONG_AMOUNT_CENTS ? 'title' : variant;
   return (
-    <Text variant={fittedVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <Text variant={fittedVariant} numberOfLines={1} adjustsFontSizeToFit>
       {integer}
       <NativeText style={{ color: fractionColor, fontSize: fittedVariant === 'display' ? 20 : 16 }}>
         {fraction}

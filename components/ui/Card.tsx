@@ -11,26 +11,14 @@ interface CardProps extends PropsWithChildren {
   tone?: keyof typeof BACKGROUND_CLASSES;
   /** Makes the whole card one button, which must not contain other controls. */
   onPress?(): void;
-  /** Defaults to the card's text. */
-  accessibilityLabel?: string;
   className?: string;
 }
 
-export function Card({
-  tone = 'surface',
-  onPress,
-  accessibilityLabel,
-  className = '',
-  children,
-}: CardProps) {
+export function Card({ tone = 'surface', onPress, className = '', children }: CardProps) {
   const cardClass = `rounded-card p-4 ${BACKGROUND_CLASSES[tone]} ${className}`;
   if (!onPress) return <View className={cardClass}>{children}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className={`${cardClass} active:opacity-70`}>
+    <Pressable role="button" onPress={() => onPress()} className={`${cardClass} active:opacity-70`}>
       {children}
     </Pressable>
   );

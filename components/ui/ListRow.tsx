@@ -25,7 +25,6 @@ interface ListRowProps {
   onPress?(): void;
   /** Defaults to true for a row with `onPress` that is not destructive. */
   hasChevron?: boolean;
-  accessibilityLabel?: string;
 }
 
 export function ListRow({
@@ -40,7 +39,6 @@ export function ListRow({
   isDestructive,
   onPress,
   hasChevron = Boolean(onPress) && !isDestructive,
-  accessibilityLabel,
 }: ListRowProps) {
   const titleWidth = useTitleWidth(title, leading ? TILE_ROW_TITLE_WIDTH : undefined);
   const content = (
@@ -77,11 +75,7 @@ export function ListRow({
 
   if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className={`${ROW_CLASS} active:opacity-60`}>
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASS} active:opacity-60`}>
       {content}
     </Pressable>
   );

@@ -4,16 +4,15 @@ import type { IconName } from '~/components/ui/Icon';
 import { ListRow } from '~/components/ui/ListRow';
 import { useTheme } from '~/contexts/ThemeContext';
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -22,7 +21,6 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
         <Switch
           aria-label={rowProps.title}
           value={value}
-          disabled={disabled}
           onValueChange={onChange}
           hitSlop={12}
           trackColor={{ false: colors.textMuted, true: colors.primary }}

@@ -9,7 +9,7 @@ import { ThemeScope } from '~/components/ui/ThemeScope';
 /** Clears the tab bar and a form's footer. */
 const BOTTOM_OFFSET = 116;
 const TOP_OFFSET = 12;
-const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
+const TONE_ICONS = { success: 'check-circle', error: 'alert-circle' } as const;
 
 export interface ToastOptions {
   message: string;

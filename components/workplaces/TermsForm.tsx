@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { Banner, FormScreen, IconButton, MonthField } from '~/components/ui';
+import { Banner, DeleteButton, FormScreen, MonthField } from '~/components/ui';
 import { OptionalTermsFields } from '~/components/workplaces/OptionalTermsFields';
 import { TermsFields } from '~/components/workplaces/TermsFields';
 import { useAccountStore } from '~/contexts/AccountStoreContext';
@@ -84,9 +84,7 @@ export function TermsForm({ workplace, correctedTerms }: TermsFormProps) {
       actions={
         correctedTerms &&
         workplace.terms.length > 1 && (
-          <IconButton
-            icon="trash-can-outline"
-            variant="danger"
+          <DeleteButton
             label={t('workplaces.terms.delete')}
             onPress={() => deleteTerms(correctedTerms)}
           />

@@ -1,5 +1,1 @@
-import { CalendarScreen } from '~/components/calendar/CalendarScreen';
-
-export default function CalendarRoute() {
-  return <CalendarScreen />;
-}
+export { CalendarScreen as default } from '~/components/calendar/CalendarScreen';

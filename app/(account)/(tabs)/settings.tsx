@@ -12,7 +12,7 @@ import { WorkGroup } from '~/components/settings/WorkGroup';
 import { Screen, Text } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 
-export default function SettingsScreen() {
+export default function SettingsRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = usePlatform().adapters;

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ShiftProcedures } from '~/components/procedures/ShiftProcedures';
 import { ShiftActions } from '~/components/shifts/detail/ShiftActions';
-import { ShiftFacts, ShiftHeading } from '~/components/shifts/detail/ShiftFacts';
+import { ShiftFacts } from '~/components/shifts/detail/ShiftFacts';
+import { ShiftHeading } from '~/components/shifts/detail/ShiftHeading';
 import { ShiftStatus } from '~/components/shifts/detail/ShiftStatus';
 import { ShiftNotFoundScreen } from '~/components/shifts/ShiftNotFoundScreen';
 import { Banner, EstimateDisclaimer, IconButton, Screen } from '~/components/ui';

@@ -6,12 +6,12 @@ import type { Payslip } from '~/domain/tax/payslip';
 import { isPublicScheme } from '~/domain/tax/socialSecurity';
 import { useFormatter } from '~/hooks/useFormatter';
 
-interface PayslipNoticesProps {
+interface PayslipWarningsProps {
   payslip: Payslip;
   ceilingExcessCents: Cents;
 }
 
-export function PayslipNotices({ payslip, ceilingExcessCents }: PayslipNoticesProps) {
+export function PayslipWarnings({ payslip, ceilingExcessCents }: PayslipWarningsProps) {
   const { t } = useTranslation();
   const { formatAmount, formatNumericDate } = useFormatter();
   const socialDate = formatNumericDate(payslip.socialTableDate);
