@@ -4,8 +4,7 @@ import { NO_PORTFOLIO_FILTER } from '~/domain/procedures/portfolio';
 import { readDocumentMetadata } from '~/services/documents/documentMetadata';
 import { readPortfolio } from '~/services/documents/portfolio';
 import { createTestContext } from '~/test/createTestStore';
-import { insertProcedure } from '~/test/exportFactories';
-import { insertShift, insertWorkplace } from '~/test/factories';
+import { insertProcedure, insertShift, insertWorkplace } from '~/test/factories';
 import { readDocumentRows, readDocumentText } from '~/test/readDocument';
 
 let context;

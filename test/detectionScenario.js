@@ -1,4 +1,3 @@
-import { listShifts } from '~/database/queries/shifts';
 import * as schema from '~/database/schema';
 import { sumBalances } from '~/domain/ledger/monthBalance';
 import { toLocalDateTime } from '~/domain/timeZones';
@@ -11,7 +10,8 @@ import { listReviewCases } from '~/services/detection/reviewCases';
 import { startShiftNow } from '~/services/detection/startShiftNow';
 import { listAllBalances } from '~/services/ledger';
 import { createTestStore } from '~/test/createTestStore';
-import { insertShift, insertWorkplace, parseInstant } from '~/test/factories';
+import { insertProcedure, insertShift, insertWorkplace, parseInstant } from '~/test/factories';
+import { listAllShifts } from '~/test/storedRecords';
 
 export const HOURLY_TERMS = { payType: 'hourly', rateCents: 10_000 };
 export const DISTANT_PIN = { lat: -23.5, lng: -46.7 };
@@ -51,7 +51,7 @@ export async function createScenario(overrides) {
   const workplace = insertWorkplace(getContext(), overrides);
   const setTime = (time) => adapters.clock.setNow(parseTime(time));
   const commit = (applyChange) => commitChange(store, applyChange).result;
-  const getShifts = () => listShifts(database, '0000-01-01', '9999-12-31');
+  const getShifts = () => listAllShifts(store);
   const getReviews = () => listReviewCases(getContext());
   const getTotals = () => sumBalances(listAllBalances(getContext()));
 
@@ -98,11 +98,8 @@ export async function createScenario(overrides) {
     addWorkplace: (fields) => insertWorkplace(getContext(), fields),
     plan: (start, end, fields, target) =>
       addShift(start, end, { status: 'planned', ...fields }, target),
-    addProcedure(shift, name = 'Suture') {
-      const fields = { date: shift.startDate, name, category: '', quantity: 1, notes: '' };
-      const procedure = { id: getContext().createId(), shiftId: shift.id, ...fields };
-      database.insert(schema.procedures).values(procedure).run();
-    },
+    addProcedure: (shift, name = 'Suture') =>
+      insertProcedure(getContext(), shift, { name, category: '' }),
     formatShifts: () => getShifts().map(formatShift),
     getReviewKinds: () => getReviews().map((review) => review.kind),
     getExpectedCents: () => getTotals().expectedCents,

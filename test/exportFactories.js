@@ -1,21 +1,6 @@
 import { updateProfile } from '~/database/queries/profile';
-import { invoices, payItems, procedures, recurrences, taxSlips } from '~/database/schema';
-import { insertPayment, insertShift, insertWorkplace } from '~/test/factories';
-
-export function insertProcedure({ database, createId }, shift, overrides = {}) {
-  const procedure = {
-    id: createId(),
-    shiftId: shift.id,
-    date: shift.startDate,
-    name: 'Intubação orotraqueal',
-    category: 'airway',
-    quantity: 1,
-    notes: '',
-    ...overrides,
-  };
-  database.insert(procedures).values(procedure).run();
-  return procedure;
-}
+import { invoices, payItems, recurrences, taxSlips } from '~/database/schema';
+import { insertPayment, insertProcedure, insertShift, insertWorkplace } from '~/test/factories';
 
 /** One record of each entity, in October 2026: R$ 1,500 expected, R$ 1,000 received. */
 export function insertOneOfEach(context, workplaceOverrides = {}) {

@@ -1,15 +1,20 @@
 import { saveShifts } from '~/database/queries/shifts';
 import { getWorkplace } from '~/database/queries/workplaces';
-import { payments, payTerms, workplaces } from '~/database/schema';
+import { payments, payTerms, procedures, workplaces } from '~/database/schema';
 import { createShiftData } from '~/domain/shifts/shift';
 import { toInstant } from '~/domain/timeZones';
 
 const SAO_PAULO = 'America/Sao_Paulo';
 
+/** Converts `2026-10-21 07:00` to a local date and time. */
+export function parseLocalDateTime(text) {
+  const [date, time] = text.split(' ');
+  return { date, time };
+}
+
 /** Converts `2026-10-21 07:00` in `timeZone` to an instant. */
 export function parseInstant(text, timeZone = SAO_PAULO) {
-  const [date, time] = text.split(' ');
-  return toInstant({ date, time }, timeZone);
+  return toInstant(parseLocalDateTime(text), timeZone);
 }
 
 export function buildTerms(overrides = {}) {
@@ -92,4 +97,19 @@ export function insertPayment({ database, createId, today }, workplace, override
   };
   database.insert(payments).values(payment).run();
   return payment;
+}
+
+export function insertProcedure({ database, createId }, shift, overrides = {}) {
+  const procedure = {
+    id: createId(),
+    shiftId: shift.id,
+    date: shift.startDate,
+    name: 'Intubação orotraqueal',
+    category: 'airway',
+    quantity: 1,
+    notes: '',
+    ...overrides,
+  };
+  database.insert(procedures).values(procedure).run();
+  return procedure;
 }

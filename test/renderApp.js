@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import { PlatformContext } from '~/contexts/PlatformContext';
 import { openAccountStore } from '~/services/accountStore';
@@ -47,10 +47,4 @@ export async function renderApp({ path, plan = 'pro', language = 'en', seed, ...
   const seeded = await seed?.(context, adapters);
   const app = await launchApp(adapters, path);
   return { ...app, adapters, store, context, database: store?.database, seeded };
-}
-
-/** Confirms `value` in the open date or time picker. */
-export async function confirmPicker(value) {
-  fireEvent.changeText(await screen.findByTestId('picker-value'), value);
-  fireEvent.press(screen.getByTestId('picker-confirm'));
 }

@@ -1,8 +1,4 @@
-/** Converts `2026-10-21 07:00` to a local date and time. */
-export function parseLocalDateTime(text) {
-  const [date, time] = text.split(' ');
-  return { date, time };
-}
+import { parseLocalDateTime } from '~/test/factories';
 
 /** Returns the request that the form sends for a new shift. */
 export function buildNewShiftRequest(workplace, start, end, { input, ...options } = {}) {

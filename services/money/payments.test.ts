@@ -1,4 +1,3 @@
-import { payments } from '~/database/schema';
 import { allocateDeposit, applyRemainder } from '~/domain/payments/allocation';
 import { commitChange } from '~/services/commitChange';
 import { createDatabaseContext } from '~/services/databaseContext';
@@ -9,6 +8,7 @@ import { linkPaymentToShift, markShiftPaid, unmarkShiftPaid } from '~/services/m
 import { createTestStore } from '~/test/createTestStore';
 import { insertPayment, insertWorkplace } from '~/test/factories';
 import { insertDayShifts, insertSalariedWorkplace } from '~/test/moneyFactories';
+import { listAllPayments } from '~/test/storedRecords';
 
 let store, context, workplace, shifts;
 beforeEach(async () => {
@@ -17,8 +17,6 @@ beforeEach(async () => {
   workplace = insertWorkplace(context);
   shifts = insertDayShifts(context, workplace, ['2026-09-05', '2026-10-05', '2026-10-06']);
 });
-
-const listPayments = () => context.database.select().from(payments).all();
 
 function createDeposit(workplaceId, amountCents, remainderKind = 'owed', editedPayment) {
   const targets = listPaymentTargets(context, workplaceId, '2026-10', editedPayment);
@@ -40,7 +38,7 @@ test('a R$ 12,000 salary received net leaves nothing pending', () => {
 
 test('one deposit is stored as one payment per month that it reaches', () => {
   recordDeposit(context, createDeposit(workplace.id, 200_000));
-  expect(listPayments()).toMatchObject([
+  expect(listAllPayments(context)).toMatchObject([
     { month: '2026-09', amountCents: 150_000, receivedOn: '2026-10-20' },
     { month: '2026-10', amountCents: 50_000, receivedOn: '2026-10-20' },
   ]);
@@ -48,7 +46,7 @@ test('one deposit is stored as one payment per month that it reaches', () => {
 
 test('a month that a deposit does not reach gets no payment', () => {
   recordDeposit(context, createDeposit(workplace.id, 100_000));
-  expect(listPayments()).toMatchObject([{ month: '2026-09', amountCents: 100_000 }]);
+  expect(listAllPayments(context)).toMatchObject([{ month: '2026-09', amountCents: 100_000 }]);
 });
 
 test('an archived workplace takes payments', () => {
@@ -66,9 +64,9 @@ test('an edited payment does not count against itself', () => {
 
 test('a payment moved to another month loses its shift', () => {
   markShiftPaid(context, shifts[0].id);
-  const [payment] = listPayments();
+  const [payment] = listAllPayments(context);
   updatePayment(context, payment.id, createDeposit(workplace.id, 150_000, 'owed', payment));
-  expect(listPayments()).toMatchObject([{ month: '2026-10', shiftId: null }]);
+  expect(listAllPayments(context)).toMatchObject([{ month: '2026-10', shiftId: null }]);
 });
 
 describe('a failure at any statement leaves the payments as they were', () => {
@@ -90,7 +88,7 @@ describe('a failure at any statement leaves the payments as they were', () => {
     ['linking', () => linkPaymentToShift(context, shifts[1].id, payment.id)],
     ['unmarking', () => unmarkShiftPaid(context, shifts[2].id)],
   ])('%s', async (_name, applyChange) => {
-    const paymentsBefore = listPayments();
+    const paymentsBefore = listAllPayments(context);
 
     /** Returns null when the statement at `failingIndex` was reached. */
     function commitWithFailure(failingIndex) {
@@ -112,10 +110,10 @@ describe('a failure at any statement leaves the payments as they were', () => {
     let failingIndex = 0;
     let committed;
     while (!(committed = commitWithFailure(failingIndex)) && failingIndex++ < 100) {
-      expect(listPayments()).toEqual(paymentsBefore);
+      expect(listAllPayments(context)).toEqual(paymentsBefore);
     }
     await committed.deviceSynced;
     expect(failingIndex).toBeGreaterThanOrEqual(4);
-    expect(listPayments()).not.toEqual(paymentsBefore);
+    expect(listAllPayments(context)).not.toEqual(paymentsBefore);
   });
 });

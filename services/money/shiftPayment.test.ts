@@ -1,6 +1,5 @@
 import { moveLinkedPayment } from '~/database/queries/payments';
 import { deleteShifts, saveShifts } from '~/database/queries/shifts';
-import { payments } from '~/database/schema';
 import { DAY_MS } from '~/domain/dates';
 import { getBalance } from '~/services/ledger';
 import {
@@ -12,6 +11,7 @@ import {
 import { createTestContext } from '~/test/createTestStore';
 import { insertPayment, insertWorkplace } from '~/test/factories';
 import { insertDayShifts, insertSalariedWorkplace } from '~/test/moneyFactories';
+import { listAllPayments } from '~/test/storedRecords';
 
 let context, workplace, shifts;
 beforeEach(async () => {
@@ -20,7 +20,6 @@ beforeEach(async () => {
   shifts = insertDayShifts(context, workplace, ['2026-10-05', '2026-10-06', '2026-10-07']);
 });
 
-const listPayments = () => context.database.select().from(payments).all();
 const readKind = (shift) => readShiftPaymentState(context, shift).kind;
 const readBalance = () => getBalance(context, workplace.id, '2026-10');
 
@@ -32,7 +31,7 @@ function moveToSeptember(shift) {
 test('marking a shift paid twice makes one payment', () => {
   markShiftPaid(context, shifts[0].id);
   markShiftPaid(context, shifts[0].id);
-  expect(listPayments()).toMatchObject([
+  expect(listAllPayments(context)).toMatchObject([
     { shiftId: shifts[0].id, month: '2026-10', amountCents: 150_000, receivedOn: '2026-10-21' },
   ]);
 });
@@ -47,7 +46,7 @@ test('a shift of a settled month is paid and takes no further payment', () => {
   insertPayment(context, workplace, { amountCents: 450_000 });
   markShiftPaid(context, shifts[0].id);
   expect(readKind(shifts[0])).toBe('monthSettled');
-  expect(listPayments()).toHaveLength(1);
+  expect(listAllPayments(context)).toHaveLength(1);
 });
 
 test.each([
@@ -57,7 +56,7 @@ test.each([
 ])('a %s shift cannot be paid', (_name, overrides) => {
   const [shift] = insertDayShifts(context, workplace, ['2026-10-10'], overrides);
   markShiftPaid(context, shift.id);
-  expect(listPayments()).toEqual([]);
+  expect(listAllPayments(context)).toEqual([]);
 });
 
 test('a salaried workload shift is paid with its month', () => {
@@ -67,11 +66,11 @@ test('a salaried workload shift is paid with its month', () => {
 
 test('unmarking removes the payment, and undo brings it back', () => {
   markShiftPaid(context, shifts[0].id);
-  const paymentsBefore = listPayments();
+  const paymentsBefore = listAllPayments(context);
   const undo = unmarkShiftPaid(context, shifts[0].id);
-  expect(listPayments()).toEqual([]);
+  expect(listAllPayments(context)).toEqual([]);
   undo(context);
-  expect(listPayments()).toEqual(paymentsBefore);
+  expect(listAllPayments(context)).toEqual(paymentsBefore);
 });
 
 test('one recorded payment covers two shifts without changing a total', () => {
@@ -93,7 +92,7 @@ test('unmarking a shift that a recorded payment covered keeps the money', () => 
 test('deleting a shift keeps its payment, unlinked', () => {
   markShiftPaid(context, shifts[0].id);
   deleteShifts(context.database, [shifts[0].id]);
-  expect(listPayments()).toMatchObject([{ shiftId: null, amountCents: 150_000 }]);
+  expect(listAllPayments(context)).toMatchObject([{ shiftId: null, amountCents: 150_000 }]);
 });
 
 test('undo restores a payment unlinked when its shift is gone', () => {
@@ -101,18 +100,18 @@ test('undo restores a payment unlinked when its shift is gone', () => {
   const undo = unmarkShiftPaid(context, shifts[0].id);
   deleteShifts(context.database, [shifts[0].id]);
   undo(context);
-  expect(listPayments()).toMatchObject([{ shiftId: null, amountCents: 150_000 }]);
+  expect(listAllPayments(context)).toMatchObject([{ shiftId: null, amountCents: 150_000 }]);
 });
 
 test("a marked shift's payment follows it to another month", () => {
   markShiftPaid(context, shifts[0].id);
   moveToSeptember(shifts[0]);
-  expect(listPayments()).toMatchObject([{ shiftId: shifts[0].id, month: '2026-09' }]);
+  expect(listAllPayments(context)).toMatchObject([{ shiftId: shifts[0].id, month: '2026-09' }]);
 });
 
 test('a recorded payment stays in its month when the shift it covered moves', () => {
   const { id } = insertPayment(context, workplace, { amountCents: 150_000 });
   linkPaymentToShift(context, shifts[0].id, id);
   moveToSeptember(shifts[0]);
-  expect(listPayments()).toMatchObject([{ shiftId: null, month: '2026-10' }]);
+  expect(listAllPayments(context)).toMatchObject([{ shiftId: null, month: '2026-10' }]);
 });

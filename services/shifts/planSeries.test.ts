@@ -8,8 +8,9 @@ import { addProcedure } from '~/services/shifts/procedures';
 import { saveShift } from '~/services/shifts/saveShift';
 import { transferShift } from '~/services/shifts/transferShift';
 import { createTestContext } from '~/test/createTestStore';
-import { insertShift, insertWorkplace } from '~/test/factories';
-import { buildNewShiftRequest, parseLocalDateTime } from '~/test/shiftInputs';
+import { insertShift, insertWorkplace, parseLocalDateTime } from '~/test/factories';
+import { buildNewShiftRequest } from '~/test/shiftInputs';
+import { listAllShifts } from '~/test/storedRecords';
 
 const EVERY_TWO_DAYS = { kind: 'everyNDays', intervalDays: 2 };
 let context;
@@ -20,13 +21,12 @@ beforeEach(async () => {
   workplace = insertWorkplace(context, { terms: { nightRateCents: 180_000, fixedWindowH: 12 } });
 });
 
-const listAllShifts = () => listShifts(context.database, '2026-01-01', '2029-12-31');
 const getShiftOn = (date) => listShifts(context.database, date, date)[0];
-const readState = () => [listAllShifts(), context.database.select().from(recurrences).all()];
+const readState = () => [listAllShifts(context), context.database.select().from(recurrences).all()];
 
 /** Returns each start as `MM-DD HH:mm`. */
 function listStarts(timeZone = workplace.timeZone) {
-  return listAllShifts().map((shift) => {
+  return listAllShifts(context).map((shift) => {
     const { date, time } = toLocalDateTime(shift.start, timeZone);
     return `${date.slice(5)} ${time}`;
   });
@@ -49,7 +49,7 @@ function editFollowing(date, input, recurrenceChanges) {
 describe('a new series', () => {
   test('of 12×36 for a year has 183 planned shifts', () => {
     saveShift(context, buildRequest('2027-11-02'));
-    expect(listAllShifts().filter(({ status }) => status === 'planned')).toHaveLength(183);
+    expect(listAllShifts(context).filter(({ status }) => status === 'planned')).toHaveLength(183);
   });
 
   test('keeps its local time across a daylight saving change at the workplace', () => {
@@ -74,13 +74,13 @@ describe('a new series', () => {
       context,
       buildNewShiftRequest(workplace, '2026-10-05 07:00', '2026-10-05 19:00', { recurrence })
     );
-    expect(listAllShifts().map(({ status }) => status)).toEqual(['planned', 'planned']);
+    expect(listAllShifts(context).map(({ status }) => status)).toEqual(['planned', 'planned']);
   });
 
   test('of split 24 h shifts becomes a day series and a night series', () => {
     saveShift(context, buildRequest('2026-11-05', { end: '2026-11-04 07:00', shouldSplit: true }));
     deleteShift(context, getShiftOn('2026-11-03').id, 'following');
-    expect(listAllShifts()).toMatchObject([
+    expect(listAllShifts(context)).toMatchObject([
       { startDate: '2026-11-03', amountCents: 180_000 },
       { startDate: '2026-11-05', amountCents: 180_000 },
     ]);
@@ -145,7 +145,7 @@ describe('an existing series', () => {
     editFollowing('2026-11-05', nightTimes);
     editFollowing('2026-11-03', { notes: 'ICU' });
     expect(listStarts()).toEqual(['11-03 07:00', '11-05 19:00', '11-07 19:00', '11-09 19:00']);
-    expect(listAllShifts().map(({ notes }) => notes)).toEqual(['ICU', 'ICU', 'ICU', 'ICU']);
+    expect(listAllShifts(context).map(({ notes }) => notes)).toEqual(['ICU', 'ICU', 'ICU', 'ICU']);
   });
 
   describe.each([

@@ -1,5 +1,5 @@
 import { listShiftProcedures } from '~/database/queries/procedures';
-import { getShift, listShifts } from '~/database/queries/shifts';
+import { getShift } from '~/database/queries/shifts';
 import { getWorkplace } from '~/database/queries/workplaces';
 import { createDatabaseContext } from '~/services/databaseContext';
 import { getBalance } from '~/services/ledger';
@@ -9,8 +9,9 @@ import { addProcedure } from '~/services/shifts/procedures';
 import { readCalendarMonth } from '~/services/shifts/readCalendarMonth';
 import { saveShift } from '~/services/shifts/saveShift';
 import { createTestContext, createTestStore } from '~/test/createTestStore';
-import { insertShift, insertWorkplace, parseInstant } from '~/test/factories';
-import { buildNewShiftRequest, parseLocalDateTime } from '~/test/shiftInputs';
+import { insertShift, insertWorkplace, parseInstant, parseLocalDateTime } from '~/test/factories';
+import { buildNewShiftRequest } from '~/test/shiftInputs';
+import { listAllShifts } from '~/test/storedRecords';
 
 const NOW = '2026-11-10T15:00:00Z';
 let context;
@@ -21,7 +22,6 @@ beforeEach(async () => {
   workplace = insertWorkplace(context, { terms: { nightRateCents: 180_000 } });
 });
 
-const listAllShifts = () => listShifts(context.database, '2026-01-01', '2026-12-31');
 const editShift = (shift, input) => saveShift(context, { shiftId: shift.id, input });
 const previewNewShift = (...args) => previewShift(context, buildNewShiftRequest(...args));
 const toTimes = (start, end) => ({
@@ -35,7 +35,7 @@ describe('a new shift', () => {
     ['2026-11-10 12:01', { status: 'planned', source: 'planned', endTyped: false }],
   ])('that ends at %s, when it is noon, is stored as %j', (end, expectedFields) => {
     saveShift(context, buildNewShiftRequest(workplace, '2026-11-10 07:00', end));
-    expect(listAllShifts()).toMatchObject([expectedFields]);
+    expect(listAllShifts(context)).toMatchObject([expectedFields]);
   });
 
   test.each(['America/Sao_Paulo', 'America/Manaus', 'Europe/Lisbon'])(
@@ -71,7 +71,7 @@ describe('a new shift', () => {
   test('is typed in the time zone of its workplace', () => {
     const manaus = insertWorkplace(context, { timeZone: 'America/Manaus' });
     saveShift(context, buildNewShiftRequest(manaus, '2026-10-05 07:00', '2026-10-05 19:00'));
-    expect(listAllShifts()[0].start).toBe(Date.parse('2026-10-05T11:00:00Z'));
+    expect(listAllShifts(context)[0].start).toBe(Date.parse('2026-10-05T11:00:00Z'));
   });
 
   test.each([
@@ -153,14 +153,16 @@ describe('an edit of a detected shift', () => {
 
   test('confirms the shift when a time changes', () => {
     editShift(insertDoubtfulShift(), { end: parseLocalDateTime('2026-10-05 19:00') });
-    expect(listAllShifts()).toMatchObject([{ reviewReason: null, needsConfirmation: false }]);
+    expect(listAllShifts(context)).toMatchObject([
+      { reviewReason: null, needsConfirmation: false },
+    ]);
   });
 
   test('does not confirm the shift when only notes and procedures change', () => {
     const shift = insertDoubtfulShift();
     editShift(shift, { notes: 'Ward 3' });
     addProcedure(context, shift.id, { name: 'Suture', category: 'other', quantity: 1, notes: '' });
-    expect(listAllShifts()).toMatchObject([
+    expect(listAllShifts(context)).toMatchObject([
       { notes: 'Ward 3', reviewReason: 'shortDuration', needsConfirmation: true },
     ]);
   });
@@ -174,7 +176,7 @@ describe('an edit of a detected shift', () => {
       plannedEnd: parseInstant('2026-10-05 19:00'),
     });
     editShift(shift, toTimes(start, end));
-    expect(listAllShifts()[0].amountCents).toBe(expectedCents);
+    expect(listAllShifts(context)[0].amountCents).toBe(expectedCents);
   });
 });
 
@@ -186,12 +188,12 @@ describe('an edit of an open shift', () => {
 
   test('without an end leaves it open', () => {
     editShift(shift, { start: parseLocalDateTime('2026-11-09 06:30') });
-    expect(listAllShifts()).toMatchObject([{ status: 'open', startTyped: true }]);
+    expect(listAllShifts(context)).toMatchObject([{ status: 'open', startTyped: true }]);
   });
 
   test('with an end closes it', () => {
     editShift(shift, { end: parseLocalDateTime('2026-11-09 19:00') });
-    expect(listAllShifts()).toMatchObject([
+    expect(listAllShifts(context)).toMatchObject([
       { status: 'closed', endTyped: true, countedMinutes: 720 },
     ]);
   });
@@ -200,7 +202,7 @@ describe('an edit of an open shift', () => {
     insertShift(context, workplace, '2026-11-09 07:00', '2026-11-09 19:00', { status: 'planned' });
     insertShift(context, workplace, '2026-11-09 19:00', '2026-11-10 07:00', { status: 'planned' });
     editShift(shift, { end: parseLocalDateTime('2026-11-10 07:05') });
-    expect(listAllShifts()).toMatchObject([
+    expect(listAllShifts(context)).toMatchObject([
       { status: 'closed', amountCents: 150_000 },
       { status: 'closed', amountCents: 180_000 },
     ]);
@@ -223,7 +225,7 @@ test('a past planned shift stays uncounted after an edit', () => {
 test('a worked shift moved to the future becomes planned', () => {
   const shift = insertShift(context, workplace, '2026-10-20 07:00', '2026-10-20 19:00');
   editShift(shift, toTimes('2026-11-23 07:00', '2026-11-23 19:00'));
-  expect(listAllShifts()).toMatchObject([{ status: 'planned', startDate: '2026-11-23' }]);
+  expect(listAllShifts(context)).toMatchObject([{ status: 'planned', startDate: '2026-11-23' }]);
 });
 
 describe('moving a paid shift', () => {

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { readUserRecords } from '~/database/queries/userRecords';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import { createBackupText } from '~/services/backup/createBackupText';
+import { pressControl } from '~/test/controls';
 import { createTestContext } from '~/test/createTestStore';
 import { insertOneOfEach } from '~/test/exportFactories';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, launchApp, renderApp } from '~/test/renderApp';
 
 const insertOldWorkplace = (context) => insertWorkplace(context, { name: 'Hospital Antigo' });

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { setDeletionStage } from '~/services/account/deletionState';
 import { signOut, startSession } from '~/services/account/session';
 import { buildApiAccount } from '~/test/accountFactories';
+import { pressControl } from '~/test/controls';
 import { createFakeApi, respondWithError } from '~/test/createFakeApi';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, launchApp, renderApp } from '~/test/renderApp';
 
 describe('an account that was deleted on another phone', () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listOpenShifts } from '~/database/queries/shifts';
+import { pressControl } from '~/test/controls';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 jest.mock('~/components/detection/OpenShiftCard', () => ({

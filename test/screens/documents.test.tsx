@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setTestPlan } from '~/test/accountFactories';
-import { insertOneOfEach, insertProcedure } from '~/test/exportFactories';
-import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
+import { confirmPicker, pressControl } from '~/test/controls';
+import { insertOneOfEach } from '~/test/exportFactories';
+import { insertProcedure, insertWorkplace } from '~/test/factories';
 import { readDocumentText } from '~/test/readDocument';
-import { confirmPicker, flushUpdates, renderApp } from '~/test/renderApp';
+import { flushUpdates, renderApp } from '~/test/renderApp';
 
 function seed(context) {
   const { shift } = insertOneOfEach(context);

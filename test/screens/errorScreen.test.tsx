@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '~/test/pressControl';
+import { pressControl } from '~/test/controls';
 import { renderApp } from '~/test/renderApp';
 
 /** Opens the portfolio while every read of the procedures fails with `message`. */

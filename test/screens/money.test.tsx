@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '~/test/controls';
 import { insertPayment, insertWorkplace } from '~/test/factories';
 import { insertDayShifts, insertPayItem, insertSalariedWorkplace } from '~/test/moneyFactories';
-import { pressControl } from '~/test/pressControl';
 import { renderApp } from '~/test/renderApp';
 
 function insertWorkedShifts(context, dates, overrides) {

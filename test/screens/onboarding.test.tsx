@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '~/test/pressControl';
+import { pressControl } from '~/test/controls';
 import { renderApp } from '~/test/renderApp';
 
 function openOnboarding(requestedPermission) {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { invoices, payItems, payments, taxSlips } from '~/database/schema';
+import { pressControl } from '~/test/controls';
 import { AMOUNT_FORMS, insertSalariedWorkplace } from '~/test/moneyFactories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 async function chooseWithheld() {

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { payments } from '~/database/schema';
+import { confirmPicker, pressControl, typeText } from '~/test/controls';
 import { insertPayment, insertWorkplace } from '~/test/factories';
 import { insertDayShifts, insertSalariedWorkplace } from '~/test/moneyFactories';
-import { pressControl } from '~/test/pressControl';
-import { confirmPicker, flushUpdates, renderApp } from '~/test/renderApp';
+import { renderApp } from '~/test/renderApp';
+import { listAllPayments } from '~/test/storedRecords';
 
 const FOUR_DATES = ['2026-10-01', '2026-10-05', '2026-10-08', '2026-10-13'];
 
@@ -13,13 +13,6 @@ function insertFourShifts(context) {
   FOUR_DATES.forEach((date) => insertDayShifts(context, workplace, [date], { id: date }));
   return workplace;
 }
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
-}
-
-const listPayments = ({ database }) => database.select().from(payments).all();
 
 describe('new payment', () => {
   test('acceptance check 5: four shifts and a payment of R$ 3,000 leave R$ 3,000 pending', async () => {
@@ -41,7 +34,7 @@ describe('new payment', () => {
     expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('8,892.36');
     await typeText('Amount received', '8.892,38');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([{ amountCents: 889_238, withheldCents: 310_762 }]);
+    expect(listAllPayments(app)).toMatchObject([{ amountCents: 889_238, withheldCents: 310_762 }]);
   });
 
   test.each([
@@ -53,7 +46,7 @@ describe('new payment', () => {
     expect(screen.getByRole('radio', { name: /Still owed/ })).toBeChecked();
     await pressControl(new RegExp(answer), 'radio');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([{ amountCents: 500_000, ...expected }]);
+    expect(listAllPayments(app)).toMatchObject([{ amountCents: 500_000, ...expected }]);
   });
 
   test('choosing another workplace asks about the remainder again', async () => {
@@ -74,7 +67,7 @@ describe('new payment', () => {
     await pressControl(/Aug 2026/, 'checkbox');
     await typeText('Amount received', '4.000');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([
+    expect(listAllPayments(app)).toMatchObject([
       { month: '2026-08', amountCents: 150_000 },
       { month: '2026-10', amountCents: 250_000 },
     ]);
@@ -90,7 +83,7 @@ describe('new payment', () => {
     await typeText('Amount received', text);
     await pressControl('Save payment');
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(listPayments(app)).toEqual([]);
+    expect(listAllPayments(app)).toEqual([]);
   });
 
   test('a failed save is shown and keeps what was typed', async () => {
@@ -119,14 +112,14 @@ describe('stored payment', () => {
     const app = await openPayment({ amountCents: 560_000, withheldCents: 40_000 });
     await typeText('Amount received', '5500');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([{ amountCents: 550_000, withheldCents: 50_000 }]);
+    expect(listAllPayments(app)).toMatchObject([{ amountCents: 550_000, withheldCents: 50_000 }]);
   });
 
   test('correcting a partial payment does not absorb the remaining debt', async () => {
     const app = await openPayment({ amountCents: 140_000, withheldCents: 10_000 });
     await typeText('Amount received', '1390');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([{ amountCents: 139_000, withheldCents: 10_000 }]);
+    expect(listAllPayments(app)).toMatchObject([{ amountCents: 139_000, withheldCents: 10_000 }]);
   });
 
   test('changing only the date keeps every amount', async () => {
@@ -135,15 +128,15 @@ describe('stored payment', () => {
     await pressControl(/Received on/);
     await confirmPicker('2026-10-15');
     await pressControl('Save payment');
-    expect(listPayments(app)).toMatchObject([{ ...amounts, receivedOn: '2026-10-15' }]);
+    expect(listAllPayments(app)).toMatchObject([{ ...amounts, receivedOn: '2026-10-15' }]);
   });
 
   test('deleting it can be undone', async () => {
     const app = await openPayment({ amountCents: 300_000 });
     await pressControl('Delete payment');
-    expect(listPayments(app)).toEqual([]);
+    expect(listAllPayments(app)).toEqual([]);
     await pressControl('Undo');
-    expect(listPayments(app)).toMatchObject([app.seeded]);
+    expect(listAllPayments(app)).toMatchObject([app.seeded]);
   });
 });
 
@@ -153,7 +146,7 @@ describe('mark paid', () => {
     await pressControl('Mark paid');
     expect(screen.getByText('R$ 1,500.00 on 21 Oct')).toBeOnTheScreen();
     await pressControl('Unmark');
-    expect(listPayments(app)).toEqual([]);
+    expect(listAllPayments(app)).toEqual([]);
   });
 
   test.each([
@@ -167,7 +160,7 @@ describe('mark paid', () => {
     });
     await pressControl('Mark paid');
     await pressControl(answer);
-    expect(listPayments(app).map((payment) => payment.amountCents)).toEqual(expectedAmounts);
+    expect(listAllPayments(app).map((payment) => payment.amountCents)).toEqual(expectedAmounts);
   });
 
   test("a salaried workload shift opens its month's payment form", async () => {

@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { updateProfile } from '~/database/queries/profile';
 import { payItems } from '~/database/schema';
 import { DAY_MS } from '~/domain/dates';
+import { pressControl } from '~/test/controls';
 import { insertWorkplace } from '~/test/factories';
 import { insertPayItem, insertSalariedWorkplace } from '~/test/moneyFactories';
-import { pressControl } from '~/test/pressControl';
 import { launchApp, renderApp } from '~/test/renderApp';
 
 const PAYSLIP_PATH = '/money?segment=payslip';

@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import { DAY_MS } from '~/domain/dates';
 import { unavailableBilling } from '~/native/unavailableBilling';
+import { pressControl } from '~/test/controls';
 import { createFakeApi, neverRespond, respondWithError } from '~/test/createFakeApi';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const TRIAL_LABEL = 'Start 14-day free trial';

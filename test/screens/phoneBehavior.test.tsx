@@ -5,8 +5,8 @@ import { AccessibilityInfo, DeviceEventEmitter, StyleSheet } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
+import { pressControl } from '~/test/controls';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 function renderShiftApp(path) {

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listShiftProcedures } from '~/database/queries/procedures';
 import { procedures } from '~/database/schema';
 import { addProcedure } from '~/services/shifts/procedures';
+import { pressControl } from '~/test/controls';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const LUMBAR_PUNCTURE = { name: 'Punção lombar', category: 'puncture', quantity: 2, notes: '' };

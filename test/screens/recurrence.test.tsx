@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { listShifts } from '~/database/queries/shifts';
 import { saveShift } from '~/services/shifts/saveShift';
+import { pressControl } from '~/test/controls';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { renderApp } from '~/test/renderApp';
 import { buildNewShiftRequest } from '~/test/shiftInputs';
+import { listAllShifts } from '~/test/storedRecords';
 
 const NOW = '2026-10-21T17:42:00Z';
-
-const listAllShifts = ({ database }) => listShifts(database, '2026-01-01', '2028-12-31');
 
 /** Opens the detail of the second of three weekly occurrences. */
 async function renderOccurrence() {

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 
 import { startSession } from '~/services/account/session';
 import { buildApiAccount } from '~/test/accountFactories';
+import { pressControl } from '~/test/controls';
 import {
   createFakeApi,
   respondWithError,
   respondWithJson,
   respondWithSession,
 } from '~/test/createFakeApi';
-import { pressControl } from '~/test/pressControl';
 import { renderApp } from '~/test/renderApp';
 
 const CLAIM_ROUTE = 'POST /referrals/claim';

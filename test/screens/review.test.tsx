@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listShifts } from '~/database/queries/shifts';
+import { pressControl } from '~/test/controls';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const SHORT_VISIT = [

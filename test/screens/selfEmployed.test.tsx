@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { invoices, taxSlips } from '~/database/schema';
 import { saveRecord } from '~/services/money/records';
+import { pressControl } from '~/test/controls';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { renderApp } from '~/test/renderApp';
 
 function insertRecords(context) {

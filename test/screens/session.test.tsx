@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startSession } from '~/services/account/session';
 import { closeAccountStore } from '~/services/accountStore';
 import { buildApiAccount } from '~/test/accountFactories';
+import { pressControl } from '~/test/controls';
 import { createFakeApi, neverRespond, respondWithError } from '~/test/createFakeApi';
 import { insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, launchApp, renderApp } from '~/test/renderApp';
 
 test('a signed-in route shows Sign-in while signed out', async () => {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getProfile, updateProfile } from '~/database/queries/profile';
+import { pressControl } from '~/test/controls';
 import { createFakeApi, respondWithError, respondWithNoContent } from '~/test/createFakeApi';
 import { insertWorkplace, parseInstant } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 describe('Settings', () => {

@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listShifts } from '~/database/queries/shifts';
 import { getBalance } from '~/services/ledger';
+import { confirmPicker, pressControl, typeText } from '~/test/controls';
 import { insertShift, insertWorkplace, parseInstant } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
-import { confirmPicker, flushUpdates, renderApp } from '~/test/renderApp';
+import { flushUpdates, renderApp } from '~/test/renderApp';
+import { listAllShifts } from '~/test/storedRecords';
 
 const NOW = '2026-10-21T17:42:00Z';
 const SALARY = { payType: 'monthly', rateCents: 1_200_000, employment: 'employee' };
-
-const listAllShifts = ({ database }) => listShifts(database, '2026-01-01', '2026-12-31');
 
 function renderNewShift(terms, seed) {
   return renderApp({
@@ -36,11 +34,6 @@ function renderShift(path, { workplace, shift } = {}) {
 async function pickValue(name, value) {
   await pressControl(name);
   await confirmPicker(value);
-  await flushUpdates();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '~/test/controls';
 import {
   createFakeApi,
   neverRespond,
@@ -7,7 +8,6 @@ import {
   respondWithJson,
   respondWithSession,
 } from '~/test/createFakeApi';
-import { pressControl } from '~/test/pressControl';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const REQUEST_ROUTE = 'POST /auth/email/request';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { listWorkplaces } from '~/database/queries/workplaces';
-import { pressControl } from '~/test/pressControl';
+import { pressControl } from '~/test/controls';
 import { flushUpdates, renderApp } from '~/test/renderApp';
 
 const PIN = { lat: -23.55, lng: -46.66 };

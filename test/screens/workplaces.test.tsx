@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listWorkplaces } from '~/database/queries/workplaces';
+import { pressControl } from '~/test/controls';
 import { insertShift, insertWorkplace } from '~/test/factories';
-import { pressControl } from '~/test/pressControl';
 import { renderApp } from '~/test/renderApp';
 
 function openWorkplace(overrides, seedRecords) {

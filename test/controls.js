@@ -8,3 +8,14 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushUpdates(DOUBLE_TAP_MS);
 }
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Confirms `value` in the open date or time picker. */
+export async function confirmPicker(value) {
+  fireEvent.changeText(await screen.findByTestId('picker-value'), value);
+  fireEvent.press(screen.getByTestId('picker-confirm'));
+}
