@@ -6,7 +6,7 @@ import type { AccountStore } from '~/services/accountStore';
 import { commitChange } from '~/services/commitChange';
 import type { DatabaseContext } from '~/services/databaseContext';
 
-const EARLY_ARRIVAL_MS = 4 * MINUTE_MS;
+const ARRIVAL_LEAD_MS = 4 * MINUTE_MS;
 
 function findShiftInProgress({ database, now, today }: DatabaseContext) {
   return listShifts(database, addDaysToDate(today, -1), today).find(
@@ -28,7 +28,7 @@ export async function loadSampleData(
     return deviceSynced;
   }
 
-  const elapsedMs = adapters.clock.now() - shiftInProgress.start + EARLY_ARRIVAL_MS;
+  const elapsedMs = adapters.clock.now() - shiftInProgress.start + ARRIVAL_LEAD_MS;
   adapters.clock.advance(-elapsedMs);
   await deviceSynced;
   await adapters.geofencing.enter(shiftInProgress.workplaceId);
