@@ -18,6 +18,12 @@ const restorePreview = createRestoreScene(
   'backup.preview.title'
 );
 
+async function restoreBackup({ press, waitForText }) {
+  await press('backup.restore.action');
+  await waitForText('backup.preview.title');
+  await press('backup.preview.confirm');
+}
+
 module.exports = {
   statement: { path: '/statement?month=2026-09', hiddenHeight: DOCUMENT_HIDDEN_HEIGHT },
   'statement-year': { path: '/statement?year=2026', hiddenHeight: DOCUMENT_HIDDEN_HEIGHT },
@@ -50,11 +56,16 @@ module.exports = {
   'backup-restored': {
     ...restorePreview,
     isIsolated: true,
-    async act({ press, waitForText }) {
-      await press('backup.restore.action');
-      await waitForText('backup.preview.title');
-      await press('backup.preview.confirm');
-    },
+    act: restoreBackup,
     expectedText: 'backup.undo.title',
+  },
+  'backup-undo-dialog': {
+    ...restorePreview,
+    isIsolated: true,
+    async act(driver) {
+      await restoreBackup(driver);
+      await driver.press('backup.undo.revert.action');
+    },
+    expectedText: 'backup.undo.revert.title',
   },
 };

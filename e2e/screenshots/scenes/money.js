@@ -1,4 +1,5 @@
 const { EMPTY_FREE, PHYSICIAN } = require('./scenarios');
+const { navigateTo } = require('../../support/preview');
 
 const PAYSLIP = '/money?segment=payslip';
 const NEW_PAYMENT = '/payments/new?workplaceId=upa&month=2026-09';
@@ -19,6 +20,19 @@ module.exports = {
   'money-payslip': { scenario: PHYSICIAN, path: PAYSLIP },
   'money-payslip-long-values': { path: `${PAYSLIP}&month=2027-03` },
   'money-payslip-empty': { path: `${PAYSLIP}&month=2020-01` },
+  'money-payslip-above-ceiling': {
+    scenario: PHYSICIAN,
+    isIsolated: true,
+    path: '/workplaces/hm/terms',
+    async act({ page, press, waitForText }) {
+      await press('workplaces.scheme.label');
+      await press('workplaces.scheme.descriptions.general');
+      await press('common.actions.save');
+      await waitForText('workplaces.terms.saved');
+      await navigateTo(page, `${PAYSLIP}&month=2026-11`);
+    },
+    expectedText: 'tax.payslip.excessMessage',
+  },
   'money-contribution-sheet': {
     path: PAYSLIP,
     act: ({ press }) => press('tax.contribution.atCeiling'),
@@ -71,6 +85,11 @@ module.exports = {
     act: ({ press }) => press('tax.payItem.save'),
   },
   'pay-item-edit': { path: '/pay-items/hsl-item' },
+  'pay-item-scope-dialog': {
+    path: '/pay-items/hsl-item',
+    act: ({ press }) => press('tax.payItem.delete'),
+    expectedText: 'tax.payItem.scopeTitle',
+  },
   'invoice-new': { path: '/invoices/new' },
   'invoice-edit': { path: '/invoices/upa-invoice-2026-09' },
   'tax-slip-new': { path: '/tax-slips/new' },

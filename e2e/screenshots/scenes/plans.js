@@ -56,6 +56,19 @@ module.exports = {
     expectedText: 'plans.reactivation.title',
   },
   referrals: { scenario: EMPTY_FREE, path: '/referrals' },
+  'referrals-loading': {
+    scenario: EMPTY_FREE,
+    isIsolated: true,
+    path: '/referrals',
+    arrange: ({ page }) => page.route('**/account/invite-code', () => {}),
+  },
+  'referrals-offline': {
+    scenario: EMPTY_FREE,
+    isIsolated: true,
+    path: '/referrals',
+    arrange: ({ goOffline }) => goOffline(),
+    expectedText: 'account.referrals.loadFailed',
+  },
   'referrals-claim-error': {
     scenario: EMPTY_FREE,
     path: '/invite/ABCD2345',

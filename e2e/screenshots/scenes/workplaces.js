@@ -33,6 +33,21 @@ module.exports = {
     act: ({ press }) => press('workplaces.location.useMyLocation'),
     expectedText: 'workplaces.location.failures.denied',
   },
+  'workplace-delete-dialog': {
+    scenario: EMPTY_FREE,
+    isIsolated: true,
+    path: '/workplaces',
+    async act({ fill, press }) {
+      await press('workplaces.add');
+      await fill('workplaces.details.name', 'Hospital Municipal');
+      await fill('workplaces.rateLabels.perShift', '1500');
+      await press('workplaces.location.useMyLocation');
+      await press('workplaces.save');
+      await press('Hospital Municipal');
+      await press('workplaces.delete.action');
+    },
+    expectedText: 'workplaces.delete.message',
+  },
   'workplace-edit': { path: '/workplaces/upa/edit' },
   'workplace-terms': { path: '/workplaces/upa/terms' },
   'workplace-terms-public-post': { path: '/workplaces/hm/terms' },
