@@ -73,6 +73,18 @@ test.each([
   await expect(readText(createText())).rejects.toMatchObject({ code });
 });
 
+test.each([
+  ['a time without seconds', '"2026-10-05T22:00:00Z"', '"2026-10-05T22:00Z"'],
+  ['an offset without a colon', '"2026-10-05T22:00:00Z"', '"2026-10-05T19:00:00-0300"'],
+  ['an offset of 25 hours', '"2026-10-05T22:00:00Z"', '"2026-10-05T19:00:00-25:00"'],
+  ['an infinite number', '"taxRatePct": 6', '"taxRatePct": 1e999'],
+  ['a NUL character', '"NF-41"', '"NF\\u000041"'],
+])('%s is refused as an invalid field', async (name, validJson, invalidJson) => {
+  await expect(readText(text.replace(validJson, invalidJson))).rejects.toMatchObject({
+    code: 'invalidField',
+  });
+});
+
 const addCopy = (rows, changes) => rows.push({ ...rows[0], id: 'copy', ...changes });
 
 test.each([
