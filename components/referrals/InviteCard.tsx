@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, ErrorState, Skeleton, Text } from '~/components/ui';
+import { Banner, Button, Card, Skeleton, Text } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 import { useToast } from '~/contexts/ToastContext';
 import { REFERRAL_DAY_COUNT } from '~/domain/account/codes';
@@ -19,12 +19,18 @@ export function InviteCard() {
   if (!code || !url) {
     if (refresh.isFetching || !refresh.error) return <Skeleton height={200} />;
     return (
-      <ErrorState
-        icon="cloud-off-outline"
-        title={t('account.referrals.loadFailed')}
-        message={formatRequestError(refresh.error, t)}
-        onRetry={() => refresh.refetch()}
-      />
+      <>
+        <Banner
+          icon="cloud-off-outline"
+          title={t('account.referrals.loadFailed')}
+          message={formatRequestError(refresh.error, t)}
+        />
+        <Button
+          label={t('common.actions.retry')}
+          icon="refresh"
+          onPress={() => refresh.refetch()}
+        />
+      </>
     );
   }
 
