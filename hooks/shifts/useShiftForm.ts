@@ -72,17 +72,13 @@ export function useShiftForm(baseValues: ShiftFormValues, detail: ShiftDetail | 
   // While the saved form slides away, the live preview would report the new shift as a duplicate.
   const [savedPreview, setSavedPreview] = useState<ShiftPreview>();
 
-  /** Returns null when the user cancels. */
-  async function chooseRequest(current: ShiftFormValues): Promise<ShiftRequest | null> {
-    const request = toRequest(current, isRepeating);
+  /** Returns whether `request` can also apply to the following occurrences of the series. */
+  function hasScopeChoice(request: ShiftRequest): boolean {
     const isChanged = Object.keys(request.input).length > 0;
-    const hasChoice = series && !isRepeating && isChanged && detail?.laterOccurrenceCount;
-    if (!hasChoice) return request;
+    if (!series || isRepeating || !isChanged || !detail?.laterOccurrenceCount) return false;
     const { error, totals } = readPreview(request);
     // A split concerns one occurrence. A duplicate may be the next occurrence, which moves too.
-    if (totals.shiftCount > 1 || (error !== null && error !== 'duplicate')) return request;
-    const scope = await chooseScope('edit');
-    return scope && toRequest(current, scope === 'following');
+    return totals.shiftCount <= 1 && (error === null || error === 'duplicate');
   }
 
   async function submit() {
@@ -91,8 +87,13 @@ export function useShiftForm(baseValues: ShiftFormValues, detail: ShiftDetail | 
       form.setError('contractHours', { message: asErrorKey('shifts.errors.contractHours') });
       return false;
     }
-    const request = await chooseRequest(current);
-    if (!request) return false;
+    let request = toRequest(current, isRepeating);
+    // Only this branch awaits, because an `await` lets every field render again before the save.
+    if (hasScopeChoice(request)) {
+      const scope = await chooseScope('edit');
+      if (!scope) return false;
+      request = toRequest(current, scope === 'following');
+    }
     const preview = readPreview(request);
     if (preview.error) {
       if (preview.error !== livePreview?.error) {

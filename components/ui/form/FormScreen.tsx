@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { startTransition, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,6 +49,13 @@ export function FormScreen<Input extends FieldValues, Output>({
     }
   }
 
+  // As a transition, `isSubmitting` does not render the form again before a synchronous save.
+  function submitForm() {
+    startTransition(() => {
+      form.handleSubmit(saveValues)();
+    });
+  }
+
   return (
     <FormProvider {...form}>
       <Screen
@@ -62,11 +69,7 @@ export function FormScreen<Input extends FieldValues, Output>({
             ) : (
               summary
             )}
-            <Button
-              label={submitLabel}
-              isLoading={isSubmitting}
-              onPress={() => form.handleSubmit(saveValues)()}
-            />
+            <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
           </>
         }>
         <View ref={contentRef} collapsable={false} className="gap-4">
