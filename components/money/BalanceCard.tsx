@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +25,11 @@ function getHeadlineAmount({ status, pendingCents, receivedCents, forecastCents 
 }
 
 /** One workplace's month: its amount, how much arrived, and when the rest is due. */
-export function BalanceCard({ balance, estimatedNetCents, showMonth }: BalanceCardProps) {
+export const BalanceCard = memo(function BalanceCard({
+  balance,
+  estimatedNetCents,
+  showMonth,
+}: BalanceCardProps) {
   const { t } = useTranslation();
   const { formatAmount, formatCompactAmount, formatMonthTitle } = useFormatter();
   const router = useRouter();
@@ -82,4 +87,4 @@ export function BalanceCard({ balance, estimatedNetCents, showMonth }: BalanceCa
       </View>
     </Card>
   );
-}
+});

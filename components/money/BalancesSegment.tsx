@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountColumns } from '~/components/money/AmountColumns';
@@ -18,7 +18,9 @@ export function BalancesSegment({ month }: { month: Month }) {
   const { t } = useTranslation();
   const { formatAmount, formatCompactAmount, formatMonthTitle } = useFormatter();
   const router = useRouter();
-  const { rows, totals, history } = useMonthBalances(month);
+  const { rows, totals } = useMonthBalances(month);
+  // The chart labels its own months, so it can follow a month change in a background render.
+  const chartMonth = useDeferredValue(month);
   const [openSheet, setOpenSheet] = useState<'pending' | 'forecast' | null>(null);
   const balances = rows.map((row) => row.balance);
   const closeSheet = () => setOpenSheet(null);
@@ -91,7 +93,7 @@ export function BalancesSegment({ month }: { month: Month }) {
           onPress={() => router.push({ pathname: '/year', params: { month } })}
         />
       </ListGroup>
-      <HistoryChart history={history} />
+      <HistoryChart lastMonth={chartMonth} />
 
       {openSheet === 'pending' && (
         <Sheet

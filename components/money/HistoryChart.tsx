@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
@@ -8,6 +9,7 @@ import { useTheme } from '~/contexts/ThemeContext';
 import type { Month } from '~/domain/dates';
 import type { BalanceTotals } from '~/domain/ledger/monthBalance';
 import { toCents } from '~/domain/money';
+import { useBalanceHistory } from '~/hooks/money/useBalances';
 import { useFormatter } from '~/hooks/useFormatter';
 
 const COLUMN_WIDTH = 26;
@@ -15,10 +17,6 @@ const BAR_WIDTH = 16;
 const CHART_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 2;
 const MONTH_LABEL_STYLE = { fontSize: 10 };
-
-interface HistoryChartProps {
-  history: { month: Month; totals: BalanceTotals }[];
-}
 
 /** From the bottom of a bar to its top. */
 function listSegmentAmounts(totals: BalanceTotals): number[] {
@@ -53,10 +51,11 @@ function traceSeries(bars: Bar[], seriesIndex: number): string {
 }
 
 /** One stacked bar per month. Screen readers get every month's figures as text. */
-export function HistoryChart({ history }: HistoryChartProps) {
+export const HistoryChart = memo(function HistoryChart({ lastMonth }: { lastMonth: Month }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatCompactAmount, formatMonthTitle, formatShortMonthName } = useFormatter();
+  const history = useBalanceHistory(lastMonth);
   const series = [
     { label: t('money.received'), color: colors.successFill },
     { label: t('money.chart.discounted'), color: colors.textMuted, opacity: 0.45 },
@@ -124,4 +123,4 @@ export function HistoryChart({ history }: HistoryChartProps) {
       <Legend entries={series} />
     </Card>
   );
-}
+});

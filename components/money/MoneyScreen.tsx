@@ -12,7 +12,7 @@ import {
   Screen,
   SegmentedControl,
 } from '~/components/ui';
-import { useMonthParam } from '~/hooks/useMonthParam';
+import { useSelectedMonth } from '~/hooks/useMonthParam';
 import { useWorkplaces } from '~/hooks/useWorkplaces';
 
 const SEGMENTS = ['balances', 'payslip', 'selfEmployed'] as const;
@@ -23,11 +23,11 @@ const ADD_ACTIONS = {
   selfEmployed: { pathname: '/invoices/new', labelKey: 'tax.invoice.newTitle' },
 } as const;
 
-/** The month, the segment and the payslip's workplace are route parameters, so links can set them. */
+/** A link can set the month, the segment and the payslip's workplace through route parameters. */
 export function MoneyScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const month = useMonthParam();
+  const { month, selectMonth } = useSelectedMonth();
   const params = useLocalSearchParams<{ segment?: string; workplaceId?: string }>();
   const hasWorkplaces = useWorkplaces().length > 0;
   const segment = SEGMENTS.find((value) => value === params.segment) ?? 'balances';
@@ -60,7 +60,7 @@ export function MoneyScreen() {
           />
         </>
       }>
-      <MonthSelector month={month} onChange={(value) => router.setParams({ month: value })} />
+      <MonthSelector month={month} onChange={selectMonth} />
       <SegmentedControl
         label={t('money.segments.label')}
         options={SEGMENTS.map((value) => ({ value, label: t(`money.segments.${value}`) }))}

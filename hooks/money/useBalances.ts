@@ -24,25 +24,27 @@ function addEstimatedNet(context: DatabaseContext, balances: MonthBalance[]): Ba
   }));
 }
 
-/** Returns the month's rows and totals, and the totals of the twelve months that end with it. */
+/** Returns the month's rows and totals. */
 export function useMonthBalances(month: Month) {
   return useDatabaseQuery(['money', 'monthBalances', month], (context) => {
-    const firstMonth = addMonthsToMonth(month, 1 - HISTORY_MONTH_COUNT);
-    const allBalances = listBalances(context, firstMonth, month);
-    const selectMonth = (selectedMonth: Month) =>
-      allBalances.filter((balance) => balance.month === selectedMonth);
-    const visibleBalances = selectMonth(month).filter(
+    const balances = listBalances(context, month);
+    const visibleBalances = balances.filter(
       ({ workplace, status, forecastCents }) =>
         !workplace.archived || status !== 'empty' || forecastCents > 0
     );
-    return {
-      rows: addEstimatedNet(context, visibleBalances),
-      totals: sumBalances(selectMonth(month)),
-      history: listMonths(firstMonth, month).map((historyMonth) => ({
-        month: historyMonth,
-        totals: sumBalances(selectMonth(historyMonth)),
-      })),
-    };
+    return { rows: addEstimatedNet(context, visibleBalances), totals: sumBalances(balances) };
+  });
+}
+
+/** Returns the totals of the twelve months that end with `lastMonth`. */
+export function useBalanceHistory(lastMonth: Month) {
+  return useDatabaseQuery(['money', 'balanceHistory', lastMonth], (context) => {
+    const firstMonth = addMonthsToMonth(lastMonth, 1 - HISTORY_MONTH_COUNT);
+    const balances = listBalances(context, firstMonth, lastMonth);
+    return listMonths(firstMonth, lastMonth).map((month) => ({
+      month,
+      totals: sumBalances(balances.filter((balance) => balance.month === month)),
+    }));
   });
 }
 

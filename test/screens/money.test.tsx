@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { pressControl } from '~/test/controls';
 import { insertPayment, insertWorkplace } from '~/test/factories';
@@ -137,6 +138,25 @@ describe('Expected × Received', () => {
   test('a malformed month parameter shows the current month', async () => {
     await renderApp({ path: '/money?month=2026-13', seed: (context) => insertWorkplace(context) });
     expect(screen.getByText('October 2026')).toBeOnTheScreen();
+  });
+
+  test('a repeated link to a month replaces the month that the user selected', async () => {
+    await renderApp({ path: '/money?month=2026-08', seed: (context) => insertWorkplace(context) });
+    await pressControl('Previous month');
+    expect(screen.getByText('July 2026')).toBeOnTheScreen();
+
+    act(() => router.navigate('/money?month=2026-08'));
+
+    expect(screen.getByText('August 2026')).toBeOnTheScreen();
+  });
+
+  test('the history chart ends with the selected month', async () => {
+    await renderApp({
+      path: '/money',
+      seed: (context) => insertWorkedShifts(context, ['2026-09-10']),
+    });
+    await pressControl('Previous month');
+    expect(screen.getByRole('img', { name: /^October 2025.*September 2026\D/ })).toBeOnTheScreen();
   });
 
   test("Statement PDF opens the selected month's statement", async () => {
