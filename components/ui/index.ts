@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { ChipScroller } from './ChipScroller';
+export { DeferredMount } from './DeferredMount';
 export { DeleteButton } from './DeleteButton';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';

@@ -9,7 +9,7 @@ import { ShiftConflicts } from '~/components/shifts/form/ShiftConflicts';
 import { ShiftFormSummary } from '~/components/shifts/form/ShiftFormSummary';
 import { SplitField } from '~/components/shifts/form/SplitField';
 import { StartNowShortcut } from '~/components/shifts/form/StartNowShortcut';
-import { ChoiceField, EstimateDisclaimer, FormScreen } from '~/components/ui';
+import { ChoiceField, DeferredMount, EstimateDisclaimer, FormScreen } from '~/components/ui';
 import { usePlatform } from '~/contexts/PlatformContext';
 import type { Schedule } from '~/domain/shifts/schedule';
 import { useShiftForm } from '~/hooks/shifts/useShiftForm';
@@ -92,18 +92,20 @@ export function ShiftFormScreen({ baseValues, detail }: ShiftFormScreenProps) {
       <RecurrenceSection state={state} error={isRecurrenceError(error) ? errorKey : undefined} />
       {preview && <ShiftConflicts preview={preview} />}
       <KindFields state={state} />
-      {!detail && (!isRepeating || values.procedures.length > 0) && (
-        <DraftProcedures
-          value={values.procedures}
-          onChange={(procedures) => setFormValues(form, { procedures })}
+      <DeferredMount>
+        {!detail && (!isRepeating || values.procedures.length > 0) && (
+          <DraftProcedures
+            value={values.procedures}
+            onChange={(procedures) => setFormValues(form, { procedures })}
+          />
+        )}
+        <OptionalShiftFields
+          state={state}
+          isInitiallyOpen={baseValues.notes !== '' || baseValues.amountOverride !== ''}
         />
-      )}
-      <OptionalShiftFields
-        state={state}
-        isInitiallyOpen={baseValues.notes !== '' || baseValues.amountOverride !== ''}
-      />
-      {!detail && <StartNowShortcut state={state} />}
-      <EstimateDisclaimer />
+        {!detail && <StartNowShortcut state={state} />}
+        <EstimateDisclaimer />
+      </DeferredMount>
     </FormScreen>
   );
 }
