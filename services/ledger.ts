@@ -1,3 +1,4 @@
+import { prepareOnce } from '~/database/prepareOnce';
 import { readMonthActivity } from '~/database/queries/monthActivity';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import { payItems } from '~/database/schema';
@@ -12,9 +13,11 @@ import type { DatabaseContext } from '~/services/databaseContext';
 
 type LedgerContext = Pick<DatabaseContext, 'database' | 'today'>;
 
+const getPayItemsQuery = prepareOnce((database) => database.select().from(payItems).prepare());
+
 function readLedger({ database, today }: LedgerContext, fromMonth: Month, toMonth: Month) {
   const workplaces = listWorkplaces(database);
-  const items = database.select().from(payItems).all();
+  const items = getPayItemsQuery(database).all();
   const activityByMonth = readMonthActivity(database, fromMonth, toMonth);
 
   const calculateBalances = (month: Month) =>

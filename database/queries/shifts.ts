@@ -1,5 +1,6 @@
-import { and, between, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
+import { prepareOnce } from '~/database/prepareOnce';
 import { listWorkplaces } from '~/database/queries/workplaces';
 import { shifts, workplaces } from '~/database/schema';
 import type { AppDatabase } from '~/database/types';
@@ -19,14 +20,18 @@ export function getShift(database: AppDatabase, id: string): Shift {
   return shift;
 }
 
-/** Returns the shifts that start from `fromDate` through `toDate`, earliest first. */
-export function listShifts(database: AppDatabase, fromDate: LocalDate, toDate: LocalDate): Shift[] {
-  return database
+const getShiftsQuery = prepareOnce((database) =>
+  database
     .select()
     .from(shifts)
-    .where(between(shifts.startDate, fromDate, toDate))
+    .where(between(shifts.startDate, sql.placeholder('fromDate'), sql.placeholder('toDate')))
     .orderBy(shifts.startDate, shifts.start)
-    .all();
+    .prepare()
+);
+
+/** Returns the shifts that start from `fromDate` through `toDate`, earliest first. */
+export function listShifts(database: AppDatabase, fromDate: LocalDate, toDate: LocalDate): Shift[] {
+  return getShiftsQuery(database).all({ fromDate, toDate });
 }
 
 export function listOpenShifts(database: AppDatabase): Shift[] {
