@@ -12,7 +12,9 @@ export interface SqlJsConnection extends DatabaseConnection {
 /** Called before each statement runs. Throwing makes the statement fail. */
 export type StatementListener = (sql: string) => void;
 
-const ENABLE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
+// Without the exclusive lock, each statement looks for journal files in sql.js's emulated file
+// system. A phone's connection, which is in WAL mode, does not.
+const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA locking_mode = EXCLUSIVE';
 
 function readRows<Row>(
   sqlite: Database,
@@ -60,7 +62,7 @@ export function createSqlJsConnection(
   onStatement?: StatementListener
 ): SqlJsConnection {
   const sqlite = new SQL.Database(bytes);
-  sqlite.run(ENABLE_FOREIGN_KEYS);
+  sqlite.run(CONNECTION_PRAGMAS);
 
   return {
     database: drizzle(createClient(sqlite, onStatement) as unknown as SQLiteDatabase),
@@ -68,7 +70,7 @@ export function createSqlJsConnection(
     exportBytes() {
       const fileBytes = sqlite.export();
       // export() reopens the file, which resets the connection's pragmas.
-      sqlite.run(ENABLE_FOREIGN_KEYS);
+      sqlite.run(CONNECTION_PRAGMAS);
       return fileBytes;
     },
   };
